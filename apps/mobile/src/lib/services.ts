@@ -1,0 +1,52 @@
+import type { ComponentType, ReactElement } from "react";
+import type { ImageFile } from "./domain/photo";
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+}
+
+/** Photo files. A `localUri` is relative to the document directory. */
+export interface PhotoFileStore {
+  copyFile(sourceUri: string, localUri: string): Promise<void>;
+  /** Succeeds when the file does not exist. */
+  deleteFile(localUri: string): Promise<void>;
+  /** Succeeds when the file does not exist. */
+  deleteTemporaryFile(uri: string): Promise<void>;
+  /** The absolute URI, for display. */
+  resolveUri(localUri: string): string;
+}
+
+export class CameraPermissionError extends Error {}
+
+/** Every returned image is a temporary JPEG file: upright, at most 1600 px, and without EXIF. */
+export interface PhotoPicker {
+  /** Empty when the user cancels. */
+  pickFromLibrary(maxCount: number): Promise<ImageFile[]>;
+  /** Empty when the user cancels. Rejects with `CameraPermissionError` when access is denied. */
+  takePhoto(): Promise<ImageFile[]>;
+}
+
+export interface ShareSheet {
+  shareText(text: string): Promise<void>;
+  shareFile(uri: string, mimeType: string): Promise<void>;
+}
+
+export interface PagerProps {
+  initialPageIndex: number;
+  onPageChange: (pageIndex: number) => void;
+  /** One keyed view per page. The pager fills its parent. */
+  children: ReactElement[];
+}
+
+/** The device features that have another implementation in development or in tests. */
+export interface Services {
+  storage: KeyValueStorage;
+  photoFiles: PhotoFileStore;
+  photoPicker: PhotoPicker;
+  shareSheet: ShareSheet;
+  Pager: ComponentType<PagerProps>;
+  /** A random lowercase UUID. */
+  createId: () => string;
+  openSystemSettings: () => Promise<void>;
+}

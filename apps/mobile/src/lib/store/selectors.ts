@@ -1,0 +1,18 @@
+import type { BottleEntry } from "../domain/bottle-entry";
+import { memoizeByReference } from "../domain/memoize";
+import type { CollectionState } from "./collection";
+import { findEntry, getShardKey } from "./shard";
+
+const listEntries = memoizeByReference(
+  (shardsByKey: CollectionState["shardsByKey"]): readonly BottleEntry[] =>
+    Object.values(shardsByKey).flatMap((shard) => shard.entries),
+);
+
+/** Every bottle, in no particular order. The array is the same until a shard changes. */
+export function selectEntries(state: CollectionState): readonly BottleEntry[] {
+  return listEntries(state.shardsByKey);
+}
+
+export function selectEntry(state: CollectionState, bottleId: string): BottleEntry | undefined {
+  return findEntry(state.shardsByKey[getShardKey(bottleId)], bottleId);
+}
