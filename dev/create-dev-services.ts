@@ -1,0 +1,58 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { randomUUID } from "expo-crypto";
+import { openSettings } from "expo-linking";
+import { Platform } from "react-native";
+import { devicePhotoFiles } from "@/lib/adapters/device-photo-files";
+import { devicePhotoPicker } from "@/lib/adapters/device-photo-picker";
+import { deviceShareSheet } from "@/lib/adapters/device-share-sheet";
+import type { Services } from "@/lib/services";
+import type { DevOptions } from "./dev-options";
+import { browserShareSheet } from "./fakes/browser-share-sheet";
+import { createFileStorage } from "./fakes/file-storage";
+import { openIndexedDbPhotoFiles } from "./fakes/indexed-db-photo-files";
+import { createIndexedDbStorage } from "./fakes/indexed-db-storage";
+import { ScrollViewPager } from "./fakes/ScrollViewPager";
+import { withCorruptShard, withFailingWrites } from "./fakes/storage-faults";
+import { seedStorage } from "./fixtures/seed-storage";
+
+type PlatformServices = Pick<
+  Services,
+  "storage" | "photoFiles" | "shareSheet" | "openSystemSettings"
+>;
+
+async function createBrowserServices({ seed }: DevOptions): Promise<PlatformServices> {
+  return {
+    storage: createIndexedDbStorage(`dramvine-${seed}`),
+    photoFiles: await openIndexedDbPhotoFiles(`dramvine-${seed}-photos`),
+    shareSheet: browserShareSheet,
+    openSystemSettings: async () => console.info("A phone would open its system settings."),
+  };
+}
+
+function createExpoGoServices({ seed }: DevOptions): PlatformServices {
+  return {
+    // Expo Go ignores the config plugin that raises Android's 6 MB AsyncStorage limit.
+    storage: seed === "none" ? AsyncStorage : createFileStorage(`dramvine-${seed}`),
+    photoFiles: devicePhotoFiles,
+    shareSheet: deviceShareSheet,
+    openSystemSettings: openSettings,
+  };
+}
+
+export async function createDevServices(options: DevOptions): Promise<Services> {
+  const platformServices =
+    Platform.OS === "web" ? await createBrowserServices(options) : createExpoGoServices(options);
+
+  let { storage } = platformServices;
+  if (options.seed !== "none") await seedStorage(storage, options.seed);
+  if (options.corruptShard) storage = await withCorruptShard(storage);
+  if (options.failWrites) storage = withFailingWrites(storage);
+
+  return {
+    ...platformServices,
+    storage,
+    photoPicker: devicePhotoPicker,
+    Pager: ScrollViewPager,
+    createId: randomUUID,
+  };
+}

@@ -1,0 +1,26 @@
+import { z } from "zod";
+
+const devOptionsSchema = z.object({
+  /** The collection to start with. Each seed has its own database. */
+  seed: z.enum(["none", "sample", "large"]).default("none"),
+  /** Every storage write rejects. */
+  failWrites: z.stringbool().default(false),
+  /** One shard reads back as damaged JSON. The stored value stays intact. */
+  corruptShard: z.stringbool().default(false),
+});
+
+export type DevOptions = z.infer<typeof devOptionsSchema>;
+
+export function hasDevOption(query: string): boolean {
+  const parameters = new URLSearchParams(query);
+  return Object.keys(devOptionsSchema.shape).some((name) => parameters.has(name));
+}
+
+/** Parses a query string such as "seed=sample&failWrites=true". Other parameters belong to the router. */
+export function parseDevOptions(query: string): DevOptions {
+  const result = devOptionsSchema.safeParse(Object.fromEntries(new URLSearchParams(query)));
+  if (!result.success) {
+    throw new Error(`invalid dev options "${query}":\n${z.prettifyError(result.error)}`);
+  }
+  return result.data;
+}

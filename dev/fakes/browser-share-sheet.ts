@@ -1,0 +1,19 @@
+import type { ShareSheet } from "@/lib/services";
+
+/** Text goes to the console and the clipboard. A file becomes a download. */
+export const browserShareSheet: ShareSheet = {
+  async shareText(text) {
+    console.info(`Shared text:\n${text}`);
+    try {
+      await navigator.clipboard.writeText(text);
+    } catch (error) {
+      console.info("The clipboard is unavailable.", error);
+    }
+  },
+  async shareFile(uri, mimeType) {
+    const link = document.createElement("a");
+    link.href = uri;
+    link.download = `dramvine.${mimeType.split("/")[1]}`;
+    link.click();
+  },
+};
