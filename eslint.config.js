@@ -148,7 +148,7 @@ module.exports = defineConfig([
   {
     name: "Development imports",
     files: ["dev/**"],
-    ignores: ["dev/index.tsx", "dev/fakes/**", ...NODE_FILES],
+    ignores: ["dev/index.tsx", "dev/create-dev-services.ts", "dev/fakes/**", ...NODE_FILES],
     rules: restrictImports(ADAPTER_IMPORTS),
   },
   {
