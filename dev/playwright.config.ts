@@ -1,0 +1,43 @@
+import { defineConfig } from "@playwright/test";
+import { findChromium } from "./e2e/find-chromium";
+
+const PORT = 8091;
+const BASE_URL = `http://localhost:${PORT}`;
+const IS_CI = Boolean(process.env.CI);
+
+export default defineConfig({
+  testDir: "e2e",
+  globalSetup: "./e2e/build-bundle.ts",
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: IS_CI,
+  reporter: "list",
+  timeout: 60_000,
+  expect: { timeout: 10_000 },
+  use: {
+    baseURL: BASE_URL,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    isMobile: true,
+    locale: "en-US",
+    permissions: ["camera", "clipboard-read", "clipboard-write"],
+    screenshot: "only-on-failure",
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [
+        "--use-fake-device-for-media-stream",
+        "--disable-background-networking",
+        "--disable-component-update",
+      ],
+    },
+  },
+  webServer: {
+    command: `npx expo start --localhost --port ${PORT}`,
+    url: `${BASE_URL}/status`,
+    env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+    reuseExistingServer: !IS_CI,
+    timeout: 120_000,
+    // Playwright signals the whole process group, which includes Metro's workers.
+    gracefulShutdown: { signal: "SIGTERM", timeout: 5_000 },
+  },
+});
