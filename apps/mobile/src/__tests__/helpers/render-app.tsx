@@ -1,0 +1,54 @@
+import { act, renderRouter } from "expo-router/testing-library";
+import { ServicesContext } from "@/contexts/services-context";
+import type { Services } from "@/lib/services";
+import { FakePhotoPicker } from "../../../../../dev/fakes/fake-photo-picker";
+import type { MemoryStorage } from "../../../../../dev/fakes/memory-storage";
+import { RecordingShareSheet } from "../../../../../dev/fakes/recording-share-sheet";
+import { ScrollViewPager } from "../../../../../dev/fakes/ScrollViewPager";
+import {
+  createTestPhotoFiles,
+  createTestStorage,
+  readStoredEntries,
+  type StoredData,
+} from "./create-test-collection";
+import { createFixtureId } from "./fixtures";
+
+interface RenderAppOptions extends StoredData {
+  initialUrl?: string;
+  /** A `storage` given here replaces `entries` and `settings`. Use it to start with a fault. */
+  services?: Partial<Services> & { storage?: MemoryStorage };
+}
+
+/** Renders the app's routes and waits for the collection to load. Enables Jest's fake timers. */
+export async function renderApp({
+  entries,
+  settings,
+  initialUrl,
+  services,
+}: RenderAppOptions = {}) {
+  const fakes = {
+    storage: services?.storage ?? createTestStorage({ entries, settings }),
+    photoFiles: createTestPhotoFiles(entries),
+    photoPicker: new FakePhotoPicker(),
+    shareSheet: new RecordingShareSheet(),
+    openSystemSettings: jest.fn(async () => {}),
+  };
+  const appServices: Services = {
+    ...fakes,
+    Pager: ScrollViewPager,
+    createId: () => createFixtureId(),
+    ...services,
+  };
+
+  const view = renderRouter("src/app", {
+    initialUrl,
+    wrapper: ({ children }) => <ServicesContext value={appServices}>{children}</ServicesContext>,
+  });
+  await act(() => jest.advanceTimersByTimeAsync(0));
+
+  return {
+    ...fakes,
+    getPathname: () => view.getPathname(),
+    readStoredEntries: () => readStoredEntries(fakes.storage),
+  };
+}
