@@ -1,7 +1,7 @@
 import type { BottleEntry } from "./bottle-entry";
 import { normalizeText } from "./text";
 
-export type AutocompleteField = "producer" | "region";
+export type AutocompleteFieldName = "producer" | "region";
 
 export interface FieldValue {
   text: string;
@@ -13,7 +13,7 @@ const MAX_COMPLETION_COUNT = 5;
 /** The distinct values of `field` in the collection, most frequent first. */
 export function listFieldValues(
   entries: readonly BottleEntry[],
-  field: AutocompleteField,
+  field: AutocompleteFieldName,
 ): FieldValue[] {
   const countByText = new Map<string, number>();
   for (const { bottle } of entries) {

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { bottleSchema } from "./bottle";
+import { bottleSchema, type Bottle } from "./bottle";
 import { photoSchema, type Photo } from "./photo";
 import { tastingSchema } from "./tasting";
 
@@ -19,4 +19,12 @@ export function replacePhotos(entry: BottleEntry, photos: Photo[]): BottleEntry 
     photos,
     bottle: { ...entry.bottle, photoIds: photos.map((photo) => photo.id) },
   };
+}
+
+export function getBottle(entry: BottleEntry): Bottle {
+  return entry.bottle;
+}
+
+export function getBottleId(entry: BottleEntry): string {
+  return entry.bottle.id;
 }

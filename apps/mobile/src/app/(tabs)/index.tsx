@@ -1,0 +1,26 @@
+import { useState } from "react";
+import { AddButton } from "@/components/AddButton";
+import { AddBottleSheet } from "@/components/shelf/AddBottleSheet";
+import { EmptyShelf } from "@/components/shelf/EmptyShelf";
+import { ShelfList } from "@/components/shelf/ShelfList";
+import { TabScreen } from "@/components/TabScreen";
+import { useEntries } from "@/contexts/collection-context";
+
+export default function ShelfScreen() {
+  const entries = useEntries();
+  const [isAddSheetOpen, setAddSheetOpen] = useState(false);
+  const openAddSheet = () => setAddSheetOpen(true);
+  return (
+    <TabScreen title="Shelf">
+      {entries.length === 0 ? (
+        <EmptyShelf onAdd={openAddSheet} />
+      ) : (
+        <>
+          <ShelfList entries={entries} />
+          <AddButton accessibilityLabel="Add a bottle" onPress={openAddSheet} />
+        </>
+      )}
+      {isAddSheetOpen && <AddBottleSheet onDismiss={() => setAddSheetOpen(false)} />}
+    </TabScreen>
+  );
+}

@@ -1,0 +1,44 @@
+import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
+import { Stack } from "expo-router";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { AppThemeProvider } from "@/components/AppThemeProvider";
+import { LoadingState } from "@/components/LoadingState";
+import { CollectionProvider, useCollectionState } from "@/contexts/collection-context";
+import { ToastProvider } from "@/contexts/toast-context";
+import { useAppFonts } from "@/hooks/use-app-fonts";
+
+export { AppErrorBoundary as ErrorBoundary } from "@/components/AppErrorBoundary";
+
+export const unstable_settings = { anchor: "(tabs)" };
+
+/**
+ * Forms are ordinary stack screens. A native iOS modal would be drawn above the dialogs, sheets
+ * and toasts, which are rendered at the root.
+ */
+function RootStack() {
+  const isLoaded = useCollectionState((state) => state.isLoaded);
+  if (!isLoaded) return <LoadingState message="Opening your shelf" />;
+  return <Stack screenOptions={{ headerShown: false }} />;
+}
+
+export default function RootLayout() {
+  const areFontsReady = useAppFonts();
+  return (
+    <CollectionProvider>
+      {areFontsReady && (
+        <GestureHandlerRootView>
+          <KeyboardProvider>
+            <AppThemeProvider>
+              <ToastProvider>
+                <BottomSheetModalProvider>
+                  <RootStack />
+                </BottomSheetModalProvider>
+              </ToastProvider>
+            </AppThemeProvider>
+          </KeyboardProvider>
+        </GestureHandlerRootView>
+      )}
+    </CollectionProvider>
+  );
+}

@@ -1,0 +1,61 @@
+import { useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { AppButton } from "@/components/AppButton";
+import { BottleFactsCard } from "@/components/bottle-detail/BottleFactsCard";
+import { BottleHero } from "@/components/bottle-detail/BottleHero";
+import { BottleTitle } from "@/components/bottle-detail/BottleTitle";
+import { BottleToolbar } from "@/components/bottle-detail/BottleToolbar";
+import { STATUS_OPTIONS } from "@/components/bottle/bottle-options";
+import { NotFoundScreen } from "@/components/NotFoundScreen";
+import { ScreenFooter } from "@/components/ScreenFooter";
+import { SegmentedControl } from "@/components/SegmentedControl";
+import { useEntry } from "@/contexts/collection-context";
+import { useLastDefinedValue } from "@/hooks/use-last-defined-value";
+import { useStatusChange } from "@/hooks/use-status-change";
+import { SCREEN_MARGIN, spacing } from "@/lib/theme/metrics";
+
+/** The scroll offset at which the title reaches the toolbar. */
+const TOOLBAR_OPAQUE_OFFSET = 160;
+
+export default function BottleDetailScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  // A deleted bottle stays visible while its screen slides away.
+  const entry = useLastDefinedValue(useEntry(id));
+  const changeStatus = useStatusChange(id);
+  const [isScrolled, setScrolled] = useState(false);
+  if (!entry) return <NotFoundScreen subject="Bottle" />;
+
+  const { bottle } = entry;
+  return (
+    <View style={styles.screen}>
+      <BottleToolbar entry={entry} isOpaque={isScrolled} />
+      <ScrollView
+        scrollEventThrottle={32}
+        onScroll={(event) => setScrolled(event.nativeEvent.contentOffset.y > TOOLBAR_OPAQUE_OFFSET)}
+      >
+        <BottleHero entry={entry} />
+        <View style={styles.content}>
+          <BottleTitle entry={entry} />
+          <SegmentedControl
+            label="Status"
+            options={STATUS_OPTIONS}
+            value={bottle.status}
+            onChange={changeStatus}
+          />
+          <BottleFactsCard bottle={bottle} />
+        </View>
+      </ScrollView>
+      <ScreenFooter>
+        {bottle.status === "open" && (
+          <AppButton mode="tonal" label="Finish bottle" onPress={() => changeStatus("empty")} />
+        )}
+      </ScreenFooter>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { gap: spacing.md, padding: SCREEN_MARGIN, paddingBottom: spacing.xl },
+});

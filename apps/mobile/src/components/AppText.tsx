@@ -1,0 +1,32 @@
+import { StyleSheet, Text, type TextProps } from "react-native";
+import { useColors } from "@/hooks/use-colors";
+import type { ColorName } from "@/lib/theme/colors";
+import { fonts } from "@/lib/theme/typography";
+
+interface AppTextProps extends TextProps {
+  variant?: keyof typeof fonts;
+  color?: ColorName;
+}
+
+/** Text in a theme font and color. The `labelSmall` variant is set in capitals. */
+export function AppText({
+  variant = "bodyMedium",
+  color = "onSurface",
+  style,
+  ...props
+}: AppTextProps) {
+  const colors = useColors();
+  return (
+    <Text
+      {...props}
+      style={[
+        fonts[variant],
+        variant === "labelSmall" && styles.capitals,
+        { color: colors[color] },
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ capitals: { textTransform: "uppercase" } });

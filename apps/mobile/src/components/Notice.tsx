@@ -1,0 +1,53 @@
+import { StyleSheet, View } from "react-native";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { useColors } from "@/hooks/use-colors";
+import { radii, spacing } from "@/lib/theme/metrics";
+import { AppButton } from "./AppButton";
+import { AppText } from "./AppText";
+import { Icon } from "./Icon";
+
+const TONES = {
+  error: {
+    background: "errorContainer",
+    content: "onErrorContainer",
+    icon: "alert-circle-outline",
+  },
+  info: { background: "whiskeyContainer", content: "whiskey", icon: "information-outline" },
+} as const;
+
+interface NoticeProps {
+  message: string;
+  tone?: keyof typeof TONES;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Notice({ message, tone = "error", action }: NoticeProps) {
+  const colors = useColors();
+  const { background, content, icon } = TONES[tone];
+  useAnnouncement(tone === "error" ? message : undefined);
+  return (
+    <View style={[styles.notice, { backgroundColor: colors[background] }]}>
+      <Icon name={icon} size={20} color={content} />
+      <AppText
+        role={tone === "error" ? "alert" : undefined}
+        aria-live="polite"
+        color={content}
+        style={styles.message}
+      >
+        {message}
+      </AppText>
+      {action && <AppButton {...action} mode="text" isCompact />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.input,
+  },
+  message: { flex: 1, paddingVertical: 10 },
+});

@@ -1,0 +1,111 @@
+import { useState } from "react";
+import { useCollection, useSettings } from "@/contexts/collection-context";
+import { useSaveState } from "@/hooks/use-save-state";
+import type { BottleInput } from "@/lib/domain/bottle";
+import type { BottleEntry } from "@/lib/domain/bottle-entry";
+import { getToday } from "@/lib/domain/calendar-date";
+import { findDuplicate } from "@/lib/domain/duplicates";
+import { parseBottleForm, type BottleFormValues } from "@/lib/forms/bottle-form";
+import { increaseQuantity, type BottleDraft } from "@/lib/store/bottle-actions";
+import { selectEntries } from "@/lib/store/selectors";
+import { FormScreen } from "../form/FormScreen";
+import { useValidatedForm, type SubmitIntent } from "../form/use-validated-form";
+import { DuplicateDialog } from "./DuplicateDialog";
+import { IDENTITY_FIELD_MAP, IdentityFields } from "./IdentityFields";
+import { PhotosField } from "./PhotosField";
+import { PurchaseFields } from "./PurchaseFields";
+
+export interface SavedBottle {
+  /** After "Increase quantity", the id of the record that was increased. */
+  bottleId: string;
+  input: BottleInput;
+  intent: SubmitIntent;
+}
+
+interface BottleFormProps {
+  title: string;
+  initialValues: BottleFormValues;
+  editedEntry?: BottleEntry;
+  /** Stores the draft as its own record, and returns that record's id. */
+  saveDraft: (draft: BottleDraft) => Promise<string>;
+  onSaved: (savedBottle: SavedBottle) => void;
+}
+
+interface Submission {
+  draft: BottleDraft;
+  intent: SubmitIntent;
+}
+
+export function BottleForm({
+  title,
+  initialValues,
+  editedEntry,
+  saveDraft,
+  onSaved,
+}: BottleFormProps) {
+  const collection = useCollection();
+  const { proofUnit } = useSettings();
+  const saveState = useSaveState();
+  const [duplicate, setDuplicate] = useState<Submission & { existing: BottleEntry }>();
+
+  function saveSubmission({ draft, intent }: Submission, mergeTargetId?: string) {
+    setDuplicate(undefined);
+    saveState.runSave(
+      async () => {
+        if (!mergeTargetId) return saveDraft(draft);
+        await increaseQuantity(collection, mergeTargetId, draft, editedEntry);
+        return mergeTargetId;
+      },
+      (bottleId) => onSaved({ bottleId, input: draft.input, intent }),
+    );
+  }
+
+  const form = useValidatedForm({
+    initialValues,
+    parseValues: (values) => parseBottleForm(values, { today: getToday(), proofUnit }),
+    onSubmit: (input, { photos }, intent) => {
+      const submission = { draft: { input, photos }, intent };
+      const existing = findDuplicate(
+        selectEntries(collection.getState()),
+        input,
+        editedEntry?.bottle,
+      );
+      if (existing) setDuplicate({ ...submission, existing });
+      else saveSubmission(submission);
+    },
+  });
+
+  return (
+    <FormScreen title={title} form={form} saveState={saveState}>
+      <form.AppField name="photos">{() => <PhotosField />}</form.AppField>
+      <IdentityFields
+        form={form}
+        fields={IDENTITY_FIELD_MAP}
+        ageField={
+          <form.AppField name="ageYears">
+            {(field) => <field.TextField label="Age (years)" keyboardType="number-pad" />}
+          </form.AppField>
+        }
+      />
+      <PurchaseFields form={form} />
+      <form.AppField name="notes">
+        {(field) => (
+          <field.TextField
+            label="Notes"
+            multiline
+            placeholder="Where it came from, what it's for"
+          />
+        )}
+      </form.AppField>
+      {duplicate && (
+        <DuplicateDialog
+          existing={duplicate.existing.bottle}
+          draft={duplicate.draft}
+          onAddAnother={() => saveSubmission(duplicate)}
+          onIncreaseQuantity={() => saveSubmission(duplicate, duplicate.existing.bottle.id)}
+          onDismiss={() => setDuplicate(undefined)}
+        />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,76 @@
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import type { BottleEntry } from "@/lib/domain/bottle-entry";
+import { formatSubtitle, formatVintageOrStrength } from "@/lib/domain/format-bottle";
+import type { ProofUnit } from "@/lib/domain/settings";
+import { capitalizeText, formatCount, formatInteger, joinDefined } from "@/lib/domain/text";
+import { spacing } from "@/lib/theme/metrics";
+import { COMPACT_FONT_SCALE_LIMIT } from "@/lib/theme/typography";
+import { AppText } from "../AppText";
+import { Badge } from "../Badge";
+import { TouchableCard } from "../Card";
+import { BottleHeading } from "./BottleHeading";
+
+interface BottleCardProps {
+  entry: BottleEntry;
+  proofUnit: ProofUnit;
+  onPress: (bottleId: string) => void;
+}
+
+export const BottleCard = memo(function BottleCard({ entry, proofUnit, onPress }: BottleCardProps) {
+  const { bottle } = entry;
+  const details = joinDefined([formatVintageOrStrength(bottle, proofUnit), bottle.region]);
+  const hasSeveral = bottle.quantity > 1;
+  const accessibilityLabel = joinDefined(
+    [
+      bottle.producer,
+      formatSubtitle(bottle),
+      details,
+      bottle.status,
+      hasSeveral && formatCount(bottle.quantity, "bottle"),
+    ],
+    ", ",
+  );
+  return (
+    <TouchableCard
+      testID="bottle-card"
+      aria-label={accessibilityLabel}
+      onPress={() => onPress(bottle.id)}
+      style={styles.card}
+    >
+      <BottleHeading
+        bottle={bottle}
+        photo={entry.photos[0]}
+        isDimmed={bottle.status === "empty"}
+        trailing={
+          <View style={styles.trailing}>
+            <Badge label={capitalizeText(bottle.status)} tone={bottle.status} />
+            <View style={styles.figures}>
+              {hasSeveral && (
+                <AppText
+                  variant="bodySmall"
+                  color="onSurfaceVariant"
+                  maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+                >
+                  ×{formatInteger(bottle.quantity)}
+                </AppText>
+              )}
+            </View>
+          </View>
+        }
+      >
+        {details !== "" && (
+          <AppText variant="bodySmall" color="onSurfaceVariant" numberOfLines={2}>
+            {details}
+          </AppText>
+        )}
+      </BottleHeading>
+    </TouchableCard>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.sm, paddingRight: spacing.md, marginBottom: spacing.sm },
+  trailing: { alignItems: "flex-end", gap: 6 },
+  figures: { minHeight: 18, flexDirection: "row", alignItems: "center", gap: spacing.sm },
+});

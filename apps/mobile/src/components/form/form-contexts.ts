@@ -1,0 +1,11 @@
+import { createFormHookContexts } from "@tanstack/react-form";
+import { createContext } from "react";
+import type { View } from "react-native";
+
+export const { fieldContext, formContext, useFieldContext, useFormContext } =
+  createFormHookContexts();
+
+/** Lets the form scroll to a field. Called with null when the field unmounts. */
+export const RegisterFieldViewContext = createContext<
+  (fieldName: string, view: View | null) => void
+>(() => undefined);

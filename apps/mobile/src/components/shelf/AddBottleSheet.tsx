@@ -1,0 +1,15 @@
+import { router } from "expo-router";
+import { OptionSheet, type SheetOption } from "../OptionSheet";
+
+const OPTIONS: SheetOption[] = [
+  {
+    icon: "pencil-outline",
+    label: "Enter manually",
+    description: "Only the producer and type are needed",
+    onPress: () => router.navigate("/bottles/new"),
+  },
+];
+
+export function AddBottleSheet({ onDismiss }: { onDismiss: () => void }) {
+  return <OptionSheet title="Add a bottle" options={OPTIONS} onDismiss={onDismiss} />;
+}
