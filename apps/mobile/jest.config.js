@@ -12,7 +12,7 @@ const moduleNameMapper = {
 
 module.exports = {
   // The first route test transforms the whole app when the cache is cold.
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   projects: [
     {
       displayName: "lib",

@@ -1,6 +1,8 @@
-import { setUpTests } from "react-native-reanimated";
-
-setUpTests();
+// expo-router's testing library replaces Reanimated with this mock, which lacks useReducedMotion.
+jest.mock("react-native-reanimated/mock", () => ({
+  ...jest.requireActual("react-native-reanimated/mock"),
+  useReducedMotion: () => false,
+}));
 
 jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),
