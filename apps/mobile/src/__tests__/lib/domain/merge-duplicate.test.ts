@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import type { BottleInput } from "@/lib/domain/bottle";
 import { getMergeRefusal, listMergeLosses, mergeDuplicate } from "@/lib/domain/merge-duplicate";
 import { summarizeShelf } from "@/lib/domain/shelf-summary";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { BOTTLE_STATUSES } from "@/lib/domain/bottle-types";
 import { summarizeShelf } from "@/lib/domain/shelf-summary";
 import { buildEntryFixture, type EntryOverrides } from "../../helpers/fixtures";
