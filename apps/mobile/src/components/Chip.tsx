@@ -40,7 +40,7 @@ export function Chip({
     >
       <View style={[styles.pill, pillColors]}>
         {icon && <Icon name={icon} size={16} color={contentColor} />}
-        <AppText color={contentColor} style={styles.label} numberOfLines={1}>
+        <AppText variant="bodySmall" color={contentColor} style={styles.label} numberOfLines={1}>
           {label}
         </AppText>
       </View>
@@ -71,7 +71,7 @@ export function ChipRadioGroup({ label, children }: { label: string; children: R
   );
 }
 
-const CHIP_GAP = 6;
+const CHIP_GAP = 5;
 
 const styles = StyleSheet.create({
   target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: "center" },
@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.xs,
-    paddingHorizontal: 10,
+    paddingHorizontal: 9,
     borderWidth: 1,
     borderRadius: radii.pill,
   },

@@ -20,7 +20,9 @@ function Fact({ label, value, columnCount }: BottleFact & { columnCount: number 
       <AppText variant="labelSmall" color="onSurfaceVariant">
         {label}
       </AppText>
-      <AppText variant="bodyLarge">{value}</AppText>
+      <AppText variant="bodyLarge" style={styles.value}>
+        {value}
+      </AppText>
     </View>
   );
 }
@@ -41,5 +43,6 @@ export function BottleFactsCard({ bottle }: { bottle: Bottle }) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: "row", flexWrap: "wrap", columnGap: 0, rowGap: spacing.md },
+  value: { fontSize: 15 },
   fact: { gap: 2, paddingRight: spacing.xs },
 });

@@ -19,6 +19,11 @@ export const IdentityFields = withFieldGroup({
   render: function IdentityFieldGroup({ group, isTypeOptional, ageField }) {
     const { proofUnit } = useSettings();
     const kind = useStore(group.store, (state) => state.values.kind);
+    const regionField = (
+      <group.AppField name="region">
+        {(field) => <field.AutocompleteField label="Region" source="region" />}
+      </group.AppField>
+    );
     return (
       <>
         <group.AppField
@@ -55,33 +60,31 @@ export const IdentityFields = withFieldGroup({
             />
           )}
         </group.AppField>
-        {kind === "wine" && (
-          <group.AppField name="vintage">
-            {(field) => (
-              <field.TextField
-                label="Vintage"
-                keyboardType="number-pad"
-                placeholder="Leave empty if there is no year"
-              />
-            )}
-          </group.AppField>
-        )}
-        {kind === "whiskey" && (
-          <FieldRow>
-            <group.AppField name="proof">
+        {kind === "wine" ? (
+          <FieldRow weights={[2, 3]}>
+            <group.AppField name="vintage">
               {(field) => (
-                <field.TextField
-                  label={proofUnit === "abv" ? "ABV (%)" : "Proof"}
-                  keyboardType="decimal-pad"
-                />
+                <field.TextField label="Vintage" keyboardType="number-pad" placeholder="NV" />
               )}
             </group.AppField>
-            {ageField}
+            {regionField}
           </FieldRow>
+        ) : (
+          <>
+            <FieldRow>
+              <group.AppField name="proof">
+                {(field) => (
+                  <field.TextField
+                    label={proofUnit === "abv" ? "ABV (%)" : "Proof"}
+                    keyboardType="decimal-pad"
+                  />
+                )}
+              </group.AppField>
+              {ageField}
+            </FieldRow>
+            {regionField}
+          </>
         )}
-        <group.AppField name="region">
-          {(field) => <field.AutocompleteField label="Region" source="region" />}
-        </group.AppField>
       </>
     );
   },

@@ -51,6 +51,7 @@ export function FieldFrame({ label, hint, children }: FieldFrameProps) {
 const styles = StyleSheet.create({
   labelRow: {
     minHeight: 24,
+    marginBottom: 2,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "space-between",

@@ -24,5 +24,5 @@ export function OutlinedInput({ label, multiline, ...props }: OutlinedInputProps
 
 const styles = StyleSheet.create({
   outline: { borderRadius: radii.input },
-  singleLine: { height: 52 },
+  singleLine: { height: 50 },
 });

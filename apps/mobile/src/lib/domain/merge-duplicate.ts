@@ -4,7 +4,7 @@ import { MAX_NOTE_LENGTH, MAX_QUANTITY } from "./field-schemas";
 import { roundToDigits } from "./parse-number";
 import type { ProofUnit } from "./settings";
 import { countOnHand } from "./status";
-import { formatCount, joinDefined } from "./text";
+import { formatCount, joinDefined, normalizeText } from "./text";
 
 /** Enough digits for an average price times its quantity to round to the amount paid. */
 const AVERAGE_PRICE_DIGIT_COUNT = 6;
@@ -70,6 +70,9 @@ export function listMergeLosses(
   const losses = listDifferences(merged, entered, proofUnit)
     .filter((difference) => difference.isDistinguishing || !isPriceAveraged)
     .map(({ label, enteredValue }) => `${label.toLowerCase()} (${enteredValue})`);
+  if (entered.region && normalizeText(entered.region) !== normalizeText(merged.region ?? "")) {
+    losses.push(`region (${entered.region})`);
+  }
   if (entered.status !== "sealed" && entered.status !== merged.status)
     losses.push(`status (${entered.status})`);
   if (entered.purchaseDate && entered.purchaseDate !== merged.purchaseDate)

@@ -81,7 +81,9 @@ export class GuardedStorage {
   /** A failure here loses no data, and the next write or load repeats the update. */
   async updateIndex(): Promise<void> {
     const keys = [...this.existingKeys].filter((key) => key !== INDEX_KEY);
-    if (keys.length === (this.indexedKeys?.size ?? 0) || this.unreadableKeys.has(INDEX_KEY)) return;
+    if (keys.length === (this.indexedKeys?.size ?? 0)) return;
+    // A rebuilt index would omit the unreadable keys, which would then count as never written.
+    if (!this.indexedKeys && this.unreadableKeys.size > 0) return;
     try {
       await this.storage.setItem(INDEX_KEY, serializeValue(keys));
       this.indexedKeys = new Set(keys);
