@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.xs,
-    paddingHorizontal: 9,
+    paddingHorizontal: spacing.sm,
     borderWidth: 1,
     borderRadius: radii.pill,
   },

@@ -52,14 +52,12 @@ export function PickerButton({ label, value, icon, onPress, onClear }: PickerBut
         />
       )}
       {value && (
-        <AppText
-          aria-hidden
-          color="onSurfaceVariant"
-          numberOfLines={1}
-          style={[styles.label, { backgroundColor: colors.background }]}
-        >
-          {label}
-        </AppText>
+        <View aria-hidden style={styles.label}>
+          <View style={[styles.outlineGap, { backgroundColor: colors.background }]} />
+          <AppText color="onSurfaceVariant" numberOfLines={1} style={styles.labelText}>
+            {label}
+          </AppText>
+        </View>
       )}
     </View>
   );
@@ -83,13 +81,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
   },
   value: { flex: 1 },
-  label: {
-    position: "absolute",
-    top: -8,
-    left: 9,
-    paddingHorizontal: 6,
-    fontSize: 12,
-    lineHeight: 14,
-    pointerEvents: "none",
-  },
+  label: { position: "absolute", top: -8, left: 9, pointerEvents: "none" },
+  outlineGap: { position: "absolute", top: 6, left: 0, right: 0, height: 2 },
+  labelText: { paddingHorizontal: 6, fontSize: 12, lineHeight: 14 },
 });

@@ -8,7 +8,7 @@ const MAX_CORRECTION_COUNT = 5;
 /** About one wrong letter in three. */
 const FUSE_THRESHOLD = 0.34;
 
-/** Fuse runs over the distinct words, which are far fewer than the records. */
+/** The closest spellings. Fuse runs over the distinct words, which are far fewer than the records. */
 function findCorrections(word: string, searchTexts: string[]): string[] {
   if (word.length < MIN_CORRECTABLE_WORD_LENGTH || word.length > MAX_CORRECTABLE_WORD_LENGTH)
     return [];
@@ -17,9 +17,13 @@ function findCorrections(word: string, searchTexts: string[]): string[] {
   const candidates = [...vocabulary].filter(
     (candidate) => Math.abs(candidate.length - word.length) <= MAX_LENGTH_DIFFERENCE,
   );
-  return new Fuse(candidates, { threshold: FUSE_THRESHOLD, ignoreLocation: true })
-    .search(word, { limit: MAX_CORRECTION_COUNT })
-    .map((result) => result.item);
+  const results = new Fuse(candidates, {
+    threshold: FUSE_THRESHOLD,
+    ignoreLocation: true,
+    includeScore: true,
+  }).search(word, { limit: MAX_CORRECTION_COUNT });
+  const bestScore = results[0]?.score;
+  return results.filter(({ score }) => score === bestScore).map(({ item }) => item);
 }
 
 /** The items that match `query` once its misspelled words are corrected, in their original order. */
