@@ -83,7 +83,7 @@ export function CurrencyPicker({ selectedCode, onSelect, onDismiss }: CurrencyPi
 }
 
 const styles = StyleSheet.create({
-  search: { flexDirection: "row", paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.sm },
+  search: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.sm },
   row: {
     minHeight: 52,
     flexDirection: "row",

@@ -42,8 +42,6 @@ export function SearchField({ label, placeholder = label, value, onChange }: Sea
 
 const styles = StyleSheet.create({
   field: {
-    flexGrow: 1,
-    flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,

@@ -1,10 +1,15 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, type TextProps } from "react-native";
 import { spacing } from "@/lib/theme/metrics";
 import { AppText } from "./AppText";
 
-export function SectionLabel({ children }: { children: string }) {
+export function SectionLabel({ children, style }: Pick<TextProps, "children" | "style">) {
   return (
-    <AppText role="heading" variant="labelSmall" color="onSurfaceVariant" style={styles.label}>
+    <AppText
+      role="heading"
+      variant="labelSmall"
+      color="onSurfaceVariant"
+      style={[styles.label, style]}
+    >
       {children}
     </AppText>
   );

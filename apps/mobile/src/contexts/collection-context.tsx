@@ -3,6 +3,7 @@ import { createContext, useEffect, useState, type ReactNode } from "react";
 import { useStore } from "zustand";
 import type { BottleEntry } from "@/lib/domain/bottle-entry";
 import type { Settings } from "@/lib/domain/settings";
+import type { WishlistItem } from "@/lib/domain/wishlist-item";
 import { logHandledError } from "@/lib/log";
 import { Collection, type CollectionState } from "@/lib/store/collection";
 import { selectEntries, selectEntry } from "@/lib/store/selectors";
@@ -42,4 +43,8 @@ export function useEntry(bottleId: string): BottleEntry | undefined {
 
 export function useSettings(): Settings {
   return useCollectionState((state) => state.settings);
+}
+
+export function useWishlist(): readonly WishlistItem[] {
+  return useCollectionState((state) => state.wishlist);
 }

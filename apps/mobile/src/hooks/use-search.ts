@@ -9,6 +9,8 @@ export interface SearchResult<Item> {
   items: readonly Item[];
   /** "pending" while nothing matches exactly and the user is still typing. */
   matchKind: "exact" | "close" | "pending" | "none";
+  /** The query that `items` answer, which lags behind fast typing. */
+  appliedQuery: string;
 }
 
 /** Exact matches on every keystroke, and close matches once typing pauses on a query without any. */
@@ -17,18 +19,22 @@ export function useSearch<Item>(
   query: string,
   getRecord: (item: Item) => SearchableRecord,
 ): SearchResult<Item> {
-  const deferredQuery = useDeferredValue(query);
-  const hasTypingPaused = useDebouncedValue(deferredQuery, CLOSE_MATCH_DELAY_MS) === deferredQuery;
+  const appliedQuery = useDeferredValue(query);
+  const hasTypingPaused = useDebouncedValue(appliedQuery, CLOSE_MATCH_DELAY_MS) === appliedQuery;
   const exactMatches = useMemo(
-    () => searchItems(items, deferredQuery, getRecord),
-    [items, deferredQuery, getRecord],
+    () => searchItems(items, appliedQuery, getRecord),
+    [items, appliedQuery, getRecord],
   );
   const needsCloseMatches = exactMatches.length === 0 && hasTypingPaused;
   const closeMatches = useMemo(
-    () => (needsCloseMatches ? findCloseMatches(items, deferredQuery, getRecord) : undefined),
-    [needsCloseMatches, items, deferredQuery, getRecord],
+    () => (needsCloseMatches ? findCloseMatches(items, appliedQuery, getRecord) : undefined),
+    [needsCloseMatches, items, appliedQuery, getRecord],
   );
-  if (exactMatches.length > 0) return { items: exactMatches, matchKind: "exact" };
-  if (!closeMatches) return { items: exactMatches, matchKind: "pending" };
-  return { items: closeMatches, matchKind: closeMatches.length > 0 ? "close" : "none" };
+  if (exactMatches.length > 0) return { items: exactMatches, matchKind: "exact", appliedQuery };
+  if (!closeMatches) return { items: exactMatches, matchKind: "pending", appliedQuery };
+  return {
+    items: closeMatches,
+    matchKind: closeMatches.length > 0 ? "close" : "none",
+    appliedQuery,
+  };
 }

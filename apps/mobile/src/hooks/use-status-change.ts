@@ -6,6 +6,7 @@ import { countOnHand } from "@/lib/domain/status";
 import { formatInteger } from "@/lib/domain/text";
 import { playSaveHaptic } from "@/lib/haptics";
 import { changeStatus, undoStatusChange } from "@/lib/store/bottle-actions";
+import type { EntryChange } from "@/lib/store/entry-writes";
 import { useWriteAction } from "./use-write-action";
 
 function formatFinishedMessage(bottle: Bottle): string {
@@ -15,24 +16,31 @@ function formatFinishedMessage(bottle: Bottle): string {
     : "Bottle finished";
 }
 
-/** Changes a bottle's status. Finishing one shows what is left, with Undo. */
-export function useStatusChange(bottleId: string): (status: BottleStatus) => void {
+/** Says what is left after a bottle was finished, with Undo. */
+export function useFinishedToast(): (change: EntryChange) => void {
   const collection = useCollection();
   const showToast = useShowToast();
+  const runWrite = useWriteAction();
+  return (change) =>
+    showToast({
+      // Replaces this bottle's earlier toast, whose Undo would restore an outdated quantity.
+      key: `finish/${change.after.bottle.id}`,
+      message: formatFinishedMessage(change.after.bottle),
+      action: {
+        label: "Undo",
+        onPress: () => runWrite(() => undoStatusChange(collection, change)),
+      },
+    });
+}
+
+export function useStatusChange(bottleId: string): (status: BottleStatus) => void {
+  const collection = useCollection();
+  const showFinishedToast = useFinishedToast();
   const runWrite = useWriteAction();
   return (status) =>
     runWrite(async () => {
       const change = await changeStatus(collection, bottleId, status);
       playSaveHaptic();
-      if (status !== "empty") return;
-      showToast({
-        // An older Undo would restore a quantity that a later change has replaced.
-        key: `finish/${bottleId}`,
-        message: formatFinishedMessage(change.after.bottle),
-        action: {
-          label: "Undo",
-          onPress: () => runWrite(() => undoStatusChange(collection, change)),
-        },
-      });
+      if (status === "empty") showFinishedToast(change);
     });
 }

@@ -3,20 +3,21 @@ import { useShowToast } from "@/contexts/toast-context";
 import { logHandledError } from "@/lib/log";
 import { getSaveErrorMessage } from "@/lib/store/save-error-message";
 
-/** Runs a write that no form owns. A failure shows a toast, and a second tap during the write is ignored. */
-export function useWriteAction(): (write: () => Promise<unknown>) => void {
+/**
+ * Runs a write that no form owns, and shows a toast if it fails. A call is ignored while another
+ * with the same `key` is running, so that a double tap writes once.
+ */
+export function useWriteAction(): (write: () => Promise<unknown>, key?: string) => void {
   const showToast = useShowToast();
-  const isRunningRef = useRef(false);
-  return function runWrite(write) {
-    if (isRunningRef.current) return;
-    isRunningRef.current = true;
+  const runningKeysRef = useRef(new Set<string | undefined>());
+  return function runWrite(write, key) {
+    if (runningKeysRef.current.has(key)) return;
+    runningKeysRef.current.add(key);
     write()
       .catch((error: unknown) => {
         logHandledError(error);
         showToast({ message: getSaveErrorMessage(error) });
       })
-      .finally(() => {
-        isRunningRef.current = false;
-      });
+      .finally(() => runningKeysRef.current.delete(key));
   };
 }

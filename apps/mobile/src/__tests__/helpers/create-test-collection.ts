@@ -1,6 +1,11 @@
 import type { BottleEntry } from "@/lib/domain/bottle-entry";
 import { createDefaultSettings, type Settings } from "@/lib/domain/settings";
-import { Collection, type CollectionDependencies } from "@/lib/store/collection";
+import type { WishlistItem } from "@/lib/domain/wishlist-item";
+import {
+  Collection,
+  type CollectionDependencies,
+  type CollectionState,
+} from "@/lib/store/collection";
 import { selectEntries } from "@/lib/store/selectors";
 import { MemoryPhotoFiles } from "../../../../../dev/fakes/memory-photo-files";
 import { MemoryStorage } from "../../../../../dev/fakes/memory-storage";
@@ -10,12 +15,21 @@ import { createFixtureId } from "./fixtures";
 export interface StoredData {
   entries?: BottleEntry[];
   settings?: Partial<Settings>;
+  wishlist?: WishlistItem[];
 }
 
 /** A storage that holds the data in the real format, with an empty write log. */
-export function createTestStorage({ entries = [], settings }: StoredData = {}): MemoryStorage {
+export function createTestStorage({
+  entries = [],
+  settings,
+  wishlist,
+}: StoredData = {}): MemoryStorage {
   return new MemoryStorage(
-    serializeCollection(entries, settings && { ...createDefaultSettings("USD"), ...settings }),
+    serializeCollection(
+      entries,
+      settings && { ...createDefaultSettings("USD"), ...settings },
+      wishlist,
+    ),
   );
 }
 
@@ -44,10 +58,13 @@ export async function loadCollection(
   return collection;
 }
 
-/** The entries that a restart would load. Reads a copy, so failure switches do not apply. */
+/** The state that a restart would load. Reads a copy, so failure switches do not apply. */
+export async function readStoredState(storage: MemoryStorage): Promise<CollectionState> {
+  return (await loadCollection(new MemoryStorage(storage.values))).getState();
+}
+
 export async function readStoredEntries(storage: MemoryStorage): Promise<readonly BottleEntry[]> {
-  const collection = await loadCollection(new MemoryStorage(storage.values));
-  return selectEntries(collection.getState());
+  return selectEntries(await readStoredState(storage));
 }
 
 export async function createTestCollection(data: StoredData = {}) {

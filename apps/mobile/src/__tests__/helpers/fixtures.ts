@@ -2,6 +2,7 @@ import type { Bottle, BottleInput } from "@/lib/domain/bottle";
 import { replacePhotos, type BottleEntry } from "@/lib/domain/bottle-entry";
 import { getPhotoLocalUri, type DraftPhoto, type Photo } from "@/lib/domain/photo";
 import type { Tasting } from "@/lib/domain/tasting";
+import type { WishlistItem } from "@/lib/domain/wishlist-item";
 
 const TIMESTAMP = "2024-03-01T12:00:00.000Z";
 
@@ -95,4 +96,15 @@ export function buildEntryFixture({
     },
     Array.from({ length: photoCount }, () => buildPhotoFixture({ bottleId })),
   );
+}
+
+export function buildWishlistItemFixture(overrides: Partial<WishlistItem> = {}): WishlistItem {
+  return {
+    ...WINE_DEFAULTS,
+    id: createFixtureId(),
+    priority: "normal",
+    createdAt: TIMESTAMP,
+    updatedAt: TIMESTAMP,
+    ...overrides,
+  };
 }

@@ -9,6 +9,7 @@ import {
   createTestPhotoFiles,
   createTestStorage,
   readStoredEntries,
+  readStoredState,
   type StoredData,
 } from "./create-test-collection";
 import { createFixtureId } from "./fixtures";
@@ -23,11 +24,12 @@ interface RenderAppOptions extends StoredData {
 export async function renderApp({
   entries,
   settings,
+  wishlist,
   initialUrl,
   services,
 }: RenderAppOptions = {}) {
   const fakes = {
-    storage: services?.storage ?? createTestStorage({ entries, settings }),
+    storage: services?.storage ?? createTestStorage({ entries, settings, wishlist }),
     photoFiles: createTestPhotoFiles(entries),
     photoPicker: new FakePhotoPicker(),
     shareSheet: new RecordingShareSheet(),
@@ -49,6 +51,7 @@ export async function renderApp({
   return {
     ...fakes,
     getPathname: () => view.getPathname(),
+    readStoredWishlist: async () => (await readStoredState(fakes.storage)).wishlist,
     readStoredEntries: () => readStoredEntries(fakes.storage),
   };
 }

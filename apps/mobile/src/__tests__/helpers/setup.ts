@@ -13,3 +13,10 @@ jest.mock("@gorhom/bottom-sheet", () => ({
   ...jest.requireActual("@gorhom/bottom-sheet/mock"),
   ...jest.requireActual("./BottomSheetModalMock"),
 }));
+
+// Under the Reanimated mock, ReanimatedSwipeable's callbacks are not worklets, which it reports.
+const logError = console.error;
+console.error = (...parts: unknown[]) => {
+  if (!String(parts[0]).includes("Some of the callbacks in the gesture are worklets"))
+    logError(...parts);
+};

@@ -1,10 +1,14 @@
 import { StyleSheet, View } from "react-native";
 import type { BottleEntry } from "@/lib/domain/bottle-entry";
 import { formatTypeAndRegion } from "@/lib/domain/format-bottle";
+import { formatRating, getAverageRating } from "@/lib/domain/ratings";
+import { formatCount } from "@/lib/domain/text";
 import { spacing } from "@/lib/theme/metrics";
 import { AppText } from "../AppText";
+import { RatingFigure } from "../tasting/RatingFigure";
 
-export function BottleTitle({ entry: { bottle } }: { entry: BottleEntry }) {
+export function BottleTitle({ entry: { bottle, tastings } }: { entry: BottleEntry }) {
+  const averageRating = getAverageRating(tastings);
   return (
     <View>
       <AppText variant="labelSmall" color={bottle.kind}>
@@ -21,6 +25,19 @@ export function BottleTitle({ entry: { bottle } }: { entry: BottleEntry }) {
             </AppText>
           )}
         </View>
+        {averageRating !== undefined && (
+          <View
+            accessible
+            role="group"
+            aria-label={`Average rating: ${formatRating(averageRating)}`}
+            style={styles.rating}
+          >
+            <RatingFigure rating={averageRating} variant="headlineMedium" />
+            <AppText variant="bodySmall" color="onSurfaceVariant">
+              {formatCount(tastings.length, "tasting")}
+            </AppText>
+          </View>
+        )}
       </View>
     </View>
   );
@@ -28,5 +45,6 @@ export function BottleTitle({ entry: { bottle } }: { entry: BottleEntry }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: spacing.md, marginTop: 2 },
+  rating: { alignItems: "flex-end", gap: spacing.xs },
   names: { flex: 1, gap: 2 },
 });

@@ -29,6 +29,12 @@ export function BottleToolbar({ entry, isOpaque }: BottleToolbarProps) {
   const containerColor = entry.photos.length > 0 ? heroColor : undefined;
   const menuOptions: SheetOption[] = [
     {
+      icon: "bookmark-plus-outline",
+      label: "Add to wishlist",
+      description: "To buy it again",
+      onPress: () => router.navigate(`/wishlist/new?bottleId=${id}`),
+    },
+    {
       icon: "trash-can-outline",
       label: "Delete bottle",
       description: "With its tastings and photos",

@@ -2,6 +2,7 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import type { BottleEntry } from "@/lib/domain/bottle-entry";
 import { formatSubtitle, formatVintageOrStrength } from "@/lib/domain/format-bottle";
+import { formatRating, getAverageRating } from "@/lib/domain/ratings";
 import type { ProofUnit } from "@/lib/domain/settings";
 import { capitalizeText, formatCount, formatInteger, joinDefined } from "@/lib/domain/text";
 import { spacing } from "@/lib/theme/metrics";
@@ -9,6 +10,7 @@ import { COMPACT_FONT_SCALE_LIMIT } from "@/lib/theme/typography";
 import { AppText } from "../AppText";
 import { Badge } from "../Badge";
 import { TouchableCard } from "../Card";
+import { RatingFigure } from "../tasting/RatingFigure";
 import { BottleHeading } from "./BottleHeading";
 
 interface BottleCardProps {
@@ -20,6 +22,7 @@ interface BottleCardProps {
 export const BottleCard = memo(function BottleCard({ entry, proofUnit, onPress }: BottleCardProps) {
   const { bottle } = entry;
   const details = joinDefined([formatVintageOrStrength(bottle, proofUnit), bottle.region]);
+  const averageRating = getAverageRating(entry.tastings);
   const hasSeveral = bottle.quantity > 1;
   const accessibilityLabel = joinDefined(
     [
@@ -28,6 +31,7 @@ export const BottleCard = memo(function BottleCard({ entry, proofUnit, onPress }
       details,
       bottle.status,
       hasSeveral && formatCount(bottle.quantity, "bottle"),
+      averageRating && `rated ${formatRating(averageRating)}`,
     ],
     ", ",
   );
@@ -55,6 +59,7 @@ export const BottleCard = memo(function BottleCard({ entry, proofUnit, onPress }
                   ×{formatInteger(bottle.quantity)}
                 </AppText>
               )}
+              {averageRating !== undefined && <RatingFigure rating={averageRating} />}
             </View>
           </View>
         }

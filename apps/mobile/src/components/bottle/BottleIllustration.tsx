@@ -3,7 +3,7 @@ import { View } from "react-native";
 import Svg, { ClipPath, Defs, G, Path, Rect, Text as SvgText } from "react-native-svg";
 import { useColors } from "@/hooks/use-colors";
 import type { Identity } from "@/lib/domain/bottle";
-import type { BottleStatus } from "@/lib/domain/bottle-types";
+import { getTypeOrDefault, type BottleStatus } from "@/lib/domain/bottle-types";
 import { fixedColors } from "@/lib/theme/colors";
 import { fontFamilies } from "@/lib/theme/typography";
 import { BASE_Y, getBottleArtwork, getLiquidTopY, VIEW_BOX } from "./bottle-artwork";
@@ -22,9 +22,7 @@ const CENTER_X = VIEW_BOX.width / 2;
 export function BottleIllustration({ bottle, height }: BottleIllustrationProps) {
   const colors = useColors();
   const clipId = `glass${useId().replace(/\W/g, "")}`;
-  const { shape, liquidColor, capsuleColor } = getBottleArtwork(
-    bottle.type ?? (bottle.kind === "wine" ? "red" : "other"),
-  );
+  const { shape, liquidColor, capsuleColor } = getBottleArtwork(getTypeOrDefault(bottle));
   const { label } = shape;
   const liquidTopY = getLiquidTopY(shape, bottle.status ?? "sealed");
   const labelCenterY = label.y + label.height / 2;

@@ -26,12 +26,14 @@ export function ShelfControls({ query }: { query: ShelfQuery }) {
   return (
     <View style={styles.controls}>
       <View style={styles.searchRow}>
-        <SearchField
-          label="Search your shelf"
-          placeholder="Producer, name, region or type"
-          value={query.searchText}
-          onChange={query.setSearchText}
-        />
+        <View style={styles.search}>
+          <SearchField
+            label="Search your shelf"
+            placeholder="Producer, name, region or type"
+            value={query.searchText}
+            onChange={query.setSearchText}
+          />
+        </View>
         <HeaderButton
           icon="sort"
           label="Sort"
@@ -72,5 +74,6 @@ export function ShelfControls({ query }: { query: ShelfQuery }) {
 const styles = StyleSheet.create({
   controls: { gap: 6 },
   searchRow: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  search: { flex: 1 },
   divider: { width: 1, height: 20 },
 });

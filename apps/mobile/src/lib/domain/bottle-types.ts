@@ -17,3 +17,14 @@ const WINE_TYPES: ReadonlySet<BottleType> = new Set(TYPES_BY_KIND.wine);
 export function getKindOfType(type: BottleType): BottleKind {
   return WINE_TYPES.has(type) ? "wine" : "whiskey";
 }
+
+/** For artwork and suggestions only. The default is never stored. */
+export function getTypeOrDefault({
+  kind,
+  type,
+}: {
+  kind: BottleKind;
+  type?: BottleType;
+}): BottleType {
+  return type ?? (kind === "wine" ? "red" : "other");
+}

@@ -33,3 +33,8 @@ export function formatRelativeDate(calendarDate: string, today: string): string 
   if (getYear(calendarDate) !== getYear(today)) return formatDate(calendarDate);
   return format(parseCalendarDate(calendarDate), "d MMM");
 }
+
+/** "January 2027" for "2027-01". */
+export function formatMonth(month: string): string {
+  return format(parseCalendarDate(`${month}-01`), "MMMM yyyy");
+}

@@ -12,3 +12,21 @@ export function getAverageRating(tastings: readonly Pick<Tasting, "rating">[]): 
 export function formatRating(rating: number): string {
   return rating.toFixed(1);
 }
+
+/** One caption per half star, from 0.5. */
+const RATING_CAPTIONS = [
+  "Undrinkable",
+  "Not for me",
+  "Disappointing",
+  "Just okay",
+  "Decent",
+  "Good",
+  "Very good",
+  "Really liked it",
+  "Loved it",
+  "One of the best",
+];
+
+export function getRatingCaption(rating: number | undefined): string {
+  return RATING_CAPTIONS[(rating ?? 0) * 2 - 1] ?? "How was it?";
+}

@@ -1,8 +1,11 @@
 import type { BottleInput, Identity } from "./bottle";
 import { memoizeByReference } from "./memoize";
 import { normalizeText } from "./text";
+import type { WishlistItemInput } from "./wishlist-item";
 
-export type SearchableRecord = Identity & Pick<BottleInput, "notes">;
+export type SearchableRecord = Identity &
+  Pick<BottleInput, "notes"> &
+  Pick<WishlistItemInput, "note">;
 
 function normalizeSearchText(text: string): string {
   return normalizeText(text).replaceAll("whisky", "whiskey");
@@ -10,9 +13,14 @@ function normalizeSearchText(text: string): string {
 
 export const getSearchText = memoizeByReference((record: SearchableRecord) =>
   normalizeSearchText(
-    [record.producer, record.name, record.region, record.type, record.vintage, record.notes].join(
-      " ",
-    ),
+    [
+      record.producer,
+      record.name,
+      record.region,
+      record.type,
+      record.vintage,
+      record.notes ?? record.note,
+    ].join(" "),
   ),
 );
 

@@ -1,5 +1,6 @@
 import type { BottleEntry } from "./bottle-entry";
 import { compareByLocale, compareStrings } from "./compare";
+import { groupBy } from "./group-by";
 import { compareCurrencies } from "./money";
 import { getAverageRating } from "./ratings";
 
@@ -16,16 +17,9 @@ function sortByKey<Key>(
   getKey: (entry: BottleEntry) => Key | undefined,
   compareKeys: (left: Key, right: Key) => number,
 ): Entries {
-  const groupsByKey = new Map<Key, BottleEntry[]>();
-  const entriesWithoutKey: BottleEntry[] = [];
-  for (const entry of entries) {
-    const key = getKey(entry);
-    if (key === undefined) entriesWithoutKey.push(entry);
-    else if (groupsByKey.has(key)) groupsByKey.get(key)?.push(entry);
-    else groupsByKey.set(key, [entry]);
-  }
-  const sortedKeys = [...groupsByKey.keys()].sort(compareKeys);
-  return sortedKeys.flatMap((key) => groupsByKey.get(key) ?? []).concat(entriesWithoutKey);
+  const groupsByKey = groupBy(entries, getKey);
+  const sortedKeys = [...groupsByKey.keys()].filter((key) => key !== undefined).sort(compareKeys);
+  return [...sortedKeys, undefined].flatMap((key) => groupsByKey.get(key) ?? []);
 }
 
 function compareDescending(left: number, right: number): number {

@@ -1,12 +1,16 @@
 import { Mutex } from "async-mutex";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { createDefaultSettings, settingsSchema, type Settings } from "../domain/settings";
+import { wishlistItemSchema, type WishlistItem } from "../domain/wishlist-item";
 import type { PhotoFileStore, Services } from "../services";
 import { createTimeSlicer } from "../time-slice";
 import { GuardedStorage, UnreadableValueError, type UnreadableReason } from "./guarded-storage";
 import { EMPTY_SHARD, getShardKey, SHARD_KEYS, shardSchema, type Shard } from "./shard";
 
 export const SETTINGS_KEY = "settings";
+export const WISHLIST_KEY = "wishlist";
+
+const wishlistSchema = wishlistItemSchema.array();
 
 /** Reads per batch: enough to hide the storage latency, few enough to parse within a time slice. */
 const READ_BATCH_SIZE = 8;
@@ -14,6 +18,7 @@ const READ_BATCH_SIZE = 8;
 export interface CollectionState {
   isLoaded: boolean;
   shardsByKey: Readonly<Record<string, Shard>>;
+  wishlist: readonly WishlistItem[];
   settings: Settings;
   unreadableKeys: ReadonlyMap<string, UnreadableReason>;
 }
@@ -40,6 +45,7 @@ export class Collection {
     this.store = createStore<CollectionState>(() => ({
       isLoaded: false,
       shardsByKey: {},
+      wishlist: [],
       settings: createDefaultSettings(localeCurrency),
       unreadableKeys: new Map(),
     }));
@@ -55,6 +61,8 @@ export class Collection {
       await this.storage.loadIndex();
       const settings = await this.storage.read(SETTINGS_KEY, settingsSchema);
       if (settings) this.store.setState({ settings });
+      const wishlist = await this.storage.read(WISHLIST_KEY, wishlistSchema);
+      if (wishlist) this.store.setState({ wishlist });
       const shardsByKey = await this.readShards();
       await this.storage.updateIndex();
       this.store.setState({
@@ -84,6 +92,14 @@ export class Collection {
       if (shard === previousShard) return;
       await this.storage.write(shardKey, shard);
       this.store.setState({ shardsByKey: { ...shardsByKey, [shardKey]: shard } });
+    });
+  }
+
+  updateWishlist(update: (items: readonly WishlistItem[]) => WishlistItem[]): Promise<void> {
+    return this.runUpdate(async (state) => {
+      const wishlist = update(state.wishlist);
+      await this.storage.write(WISHLIST_KEY, wishlist);
+      this.store.setState({ wishlist });
     });
   }
 

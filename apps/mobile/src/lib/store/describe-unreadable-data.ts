@@ -1,9 +1,10 @@
 import { capitalizeText } from "../domain/text";
-import { SETTINGS_KEY } from "./collection";
+import { SETTINGS_KEY, WISHLIST_KEY } from "./collection";
 import { INDEX_KEY, type UnreadableReason } from "./guarded-storage";
 
 const DESCRIPTIONS_BY_KEY: Record<string, string> = {
   [SETTINGS_KEY]: "your settings",
+  [WISHLIST_KEY]: "your wishlist",
   [INDEX_KEY]: "the list of your saved data",
 };
 

@@ -1,9 +1,10 @@
-import { useLocalSearchParams } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { AppButton } from "@/components/AppButton";
 import { BottleFactsCard } from "@/components/bottle-detail/BottleFactsCard";
 import { BottleHero } from "@/components/bottle-detail/BottleHero";
+import { BottleTastingLog } from "@/components/bottle-detail/BottleTastingLog";
 import { BottleTitle } from "@/components/bottle-detail/BottleTitle";
 import { BottleToolbar } from "@/components/bottle-detail/BottleToolbar";
 import { STATUS_OPTIONS } from "@/components/bottle/bottle-options";
@@ -44,12 +45,18 @@ export default function BottleDetailScreen() {
             onChange={changeStatus}
           />
           <BottleFactsCard bottle={bottle} />
+          <BottleTastingLog tastings={entry.tastings} />
         </View>
       </ScrollView>
       <ScreenFooter>
         {bottle.status === "open" && (
           <AppButton mode="tonal" label="Finish bottle" onPress={() => changeStatus("empty")} />
         )}
+        <AppButton
+          icon="plus"
+          label="Log tasting"
+          onPress={() => router.navigate(`/tastings/new?bottleId=${id}`)}
+        />
       </ScreenFooter>
     </View>
   );
