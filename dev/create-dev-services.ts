@@ -2,18 +2,24 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 import { openSettings } from "expo-linking";
 import { Platform } from "react-native";
+import { deviceCamera } from "@/lib/adapters/device-camera";
+import { deviceNetwork } from "@/lib/adapters/device-network";
 import { devicePhotoFiles } from "@/lib/adapters/device-photo-files";
 import { devicePhotoPicker } from "@/lib/adapters/device-photo-picker";
 import { deviceShareSheet } from "@/lib/adapters/device-share-sheet";
 import type { Services } from "@/lib/services";
 import type { DevOptions } from "./dev-options";
 import { browserShareSheet } from "./fakes/browser-share-sheet";
+import { FakeLabelReader } from "./fakes/fake-label-reader";
+import { FakeNetwork } from "./fakes/fake-network";
 import { createFileStorage } from "./fakes/file-storage";
 import { openIndexedDbPhotoFiles } from "./fakes/indexed-db-photo-files";
 import { createIndexedDbStorage } from "./fakes/indexed-db-storage";
 import { ScrollViewPager } from "./fakes/ScrollViewPager";
 import { withCorruptShard, withFailingWrites } from "./fakes/storage-faults";
 import { seedStorage } from "./fixtures/seed-storage";
+
+const LABEL_LATENCY_MS = 800;
 
 type PlatformServices = Pick<
   Services,
@@ -52,6 +58,9 @@ export async function createDevServices(options: DevOptions): Promise<Services> 
     ...platformServices,
     storage,
     photoPicker: devicePhotoPicker,
+    camera: deviceCamera,
+    labelReader: new FakeLabelReader(options.label, LABEL_LATENCY_MS),
+    network: options.offline ? new FakeNetwork(false) : deviceNetwork,
     Pager: ScrollViewPager,
     createId: randomUUID,
   };

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { LABEL_OUTCOMES } from "./fakes/fake-label-reader";
 
 const devOptionsSchema = z.object({
   /** The collection to start with. Each seed has its own database. */
@@ -7,6 +8,10 @@ const devOptionsSchema = z.object({
   failWrites: z.stringbool().default(false),
   /** One shard reads back as damaged JSON. The stored value stays intact. */
   corruptShard: z.stringbool().default(false),
+  /** What the label reader returns. */
+  label: z.enum(LABEL_OUTCOMES).default("default"),
+  /** The app sees no network. */
+  offline: z.stringbool().default(false),
 });
 
 export type DevOptions = z.infer<typeof devOptionsSchema>;

@@ -3,6 +3,9 @@ import { registerRootComponent } from "expo";
 import { randomUUID } from "expo-crypto";
 import { openSettings } from "expo-linking";
 import { AppRoot } from "@/AppRoot";
+import { deviceCamera } from "@/lib/adapters/device-camera";
+import { deviceLabelReader } from "@/lib/adapters/device-label-reader";
+import { deviceNetwork } from "@/lib/adapters/device-network";
 import { devicePhotoFiles } from "@/lib/adapters/device-photo-files";
 import { devicePhotoPicker } from "@/lib/adapters/device-photo-picker";
 import { deviceShareSheet } from "@/lib/adapters/device-share-sheet";
@@ -13,6 +16,9 @@ const services: Services = {
   storage: AsyncStorage,
   photoFiles: devicePhotoFiles,
   photoPicker: devicePhotoPicker,
+  camera: deviceCamera,
+  labelReader: deviceLabelReader,
+  network: deviceNetwork,
   shareSheet: deviceShareSheet,
   Pager: DevicePager,
   createId: randomUUID,

@@ -163,3 +163,18 @@ describe("text recognition", () => {
     assert.equal(getPluginOptions("expo-mlkit-ocr").iosEngine, "vision");
   });
 });
+
+describe("label reading", () => {
+  test("removes ML Kit's metrics uploader from the Android manifest", () => {
+    assert.deepEqual(
+      application.service?.map((service) => service.$),
+      [
+        {
+          "android:name":
+            "com.google.android.datatransport.runtime.backends.TransportBackendDiscovery",
+          "tools:node": "remove",
+        },
+      ],
+    );
+  });
+});

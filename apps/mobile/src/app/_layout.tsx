@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { AppThemeProvider } from "@/components/AppThemeProvider";
 import { LoadingState } from "@/components/LoadingState";
+import { BottlePrefillProvider } from "@/contexts/bottle-prefill-context";
 import { CollectionProvider, useCollectionState } from "@/contexts/collection-context";
 import { ToastProvider } from "@/contexts/toast-context";
 import { useAppFonts } from "@/hooks/use-app-fonts";
@@ -32,7 +33,9 @@ export default function RootLayout() {
             <AppThemeProvider>
               <ToastProvider>
                 <BottomSheetModalProvider>
-                  <RootStack />
+                  <BottlePrefillProvider>
+                    <RootStack />
+                  </BottlePrefillProvider>
                 </BottomSheetModalProvider>
               </ToastProvider>
             </AppThemeProvider>

@@ -1,5 +1,6 @@
-import type { ComponentType, ReactElement } from "react";
+import type { ComponentType, ReactElement, Ref } from "react";
 import type { ImageFile } from "./domain/photo";
+import type { LabelText } from "./label/label-types";
 
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
@@ -32,6 +33,33 @@ export interface ShareSheet {
   shareFile(uri: string, mimeType: string): Promise<void>;
 }
 
+export interface LabelReader {
+  read(imageUri: string): Promise<LabelText>;
+}
+
+export interface NetworkMonitor {
+  isOnline(): Promise<boolean>;
+}
+
+export interface CameraHandle {
+  /** Returns an image like those of `PhotoPicker`. */
+  takePhoto(): Promise<ImageFile>;
+}
+
+export interface CameraPreviewProps {
+  ref: Ref<CameraHandle>;
+  isTorchOn: boolean;
+  onReady: () => void;
+  onError: () => void;
+}
+
+export interface Camera {
+  hasPermission(): Promise<boolean>;
+  requestPermission(): Promise<boolean>;
+  /** Fills its parent, and holds the camera while it is mounted. */
+  Preview: ComponentType<CameraPreviewProps>;
+}
+
 export interface PagerProps {
   initialPageIndex: number;
   onPageChange: (pageIndex: number) => void;
@@ -44,6 +72,9 @@ export interface Services {
   storage: KeyValueStorage;
   photoFiles: PhotoFileStore;
   photoPicker: PhotoPicker;
+  camera: Camera;
+  labelReader: LabelReader;
+  network: NetworkMonitor;
   shareSheet: ShareSheet;
   Pager: ComponentType<PagerProps>;
   /** A random lowercase UUID. */

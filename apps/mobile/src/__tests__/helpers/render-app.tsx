@@ -1,6 +1,9 @@
 import { act, renderRouter } from "expo-router/testing-library";
 import { ServicesContext } from "@/contexts/services-context";
 import type { Services } from "@/lib/services";
+import { FakeCamera } from "../../../../../dev/fakes/fake-camera";
+import { FakeLabelReader } from "../../../../../dev/fakes/fake-label-reader";
+import { FakeNetwork } from "../../../../../dev/fakes/fake-network";
 import { FakePhotoPicker } from "../../../../../dev/fakes/fake-photo-picker";
 import type { MemoryStorage } from "../../../../../dev/fakes/memory-storage";
 import { RecordingShareSheet } from "../../../../../dev/fakes/recording-share-sheet";
@@ -32,6 +35,9 @@ export async function renderApp({
     storage: services?.storage ?? createTestStorage({ entries, settings, wishlist }),
     photoFiles: createTestPhotoFiles(entries),
     photoPicker: new FakePhotoPicker(),
+    camera: new FakeCamera(),
+    labelReader: new FakeLabelReader(),
+    network: new FakeNetwork(),
     shareSheet: new RecordingShareSheet(),
     openSystemSettings: jest.fn(async () => {}),
   };

@@ -61,7 +61,7 @@ export const IdentityFields = withFieldGroup({
           )}
         </group.AppField>
         {kind === "wine" ? (
-          <FieldRow weights={[2, 3]}>
+          <FieldRow>
             <group.AppField name="vintage">
               {(field) => (
                 <field.TextField label="Vintage" keyboardType="number-pad" placeholder="NV" />

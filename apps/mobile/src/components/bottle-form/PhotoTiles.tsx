@@ -45,9 +45,8 @@ export function AddPhotoTile({ label, isBusy, onPress }: TileProps & { isBusy: b
 
 const styles = StyleSheet.create({
   tile: {
-    width: 72,
-    height: 88,
-    flexShrink: 1,
+    width: 66,
+    height: 84,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radii.input,

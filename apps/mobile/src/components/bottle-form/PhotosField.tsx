@@ -11,7 +11,10 @@ import { usePhotoPicking } from "./use-photo-picking";
 
 interface PhotosFieldProps {
   /** Files that the form was opened with, and deletes when it closes. */
-  temporaryUris?: string[];
+  temporaryUris: string[];
+  /** Replaces the hint beside the photos. */
+  statusText: string | undefined;
+  onReadLabel: (photo: DraftPhoto) => void;
 }
 
 function movePhoto(photos: DraftPhoto[], photo: DraftPhoto, targetIndex: number): DraftPhoto[] {
@@ -20,7 +23,7 @@ function movePhoto(photos: DraftPhoto[], photo: DraftPhoto, targetIndex: number)
   return movedPhotos;
 }
 
-export function PhotosField({ temporaryUris = [] }: PhotosFieldProps) {
+export function PhotosField({ temporaryUris, statusText, onReadLabel }: PhotosFieldProps) {
   const { field, value: photos } = useFieldState<DraftPhoto[]>();
   const [sheet, setSheet] = useState<{ title: string; options: SheetOption[] }>();
   const picking = usePhotoPicking(
@@ -47,6 +50,12 @@ export function PhotosField({ temporaryUris = [] }: PhotosFieldProps) {
     const moveTo = (targetIndex: number) => () =>
       field.handleChange(movePhoto(photos, photo, targetIndex));
     const options: (SheetOption | false)[] = [
+      {
+        icon: "text-recognition",
+        label: "Read label",
+        description: "Fills in the fields that are still empty",
+        onPress: () => onReadLabel(photo),
+      },
       index > 0 && {
         icon: "star-outline",
         label: "Use as cover",
@@ -83,19 +92,24 @@ export function PhotosField({ temporaryUris = [] }: PhotosFieldProps) {
       {freeSlotCount > 0 && (
         <AddPhotoTile label="Add a photo" isBusy={picking.isPicking} onPress={openAddSheet} />
       )}
-      {photos.length < 2 && (
-        <AppText variant="bodySmall" color="onSurfaceVariant" style={styles.hint}>
-          {photos.length === 0
+      <AppText aria-live="polite" variant="bodySmall" color="onSurfaceVariant" style={styles.hint}>
+        {statusText ??
+          (photos.length === 0
             ? "Add up to 4 photos. The first one appears on your shelf."
-            : "Tap a photo for its options."}
-        </AppText>
-      )}
+            : "Tap a photo to read its label, move it or remove it.")}
+      </AppText>
       {sheet && <OptionSheet {...sheet} onDismiss={() => setSheet(undefined)} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: 10, marginBottom: spacing.xs },
-  hint: { flex: 1 },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: spacing.sm,
+    marginBottom: spacing.xs,
+  },
+  hint: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
 });

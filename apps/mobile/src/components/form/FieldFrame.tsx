@@ -4,6 +4,7 @@ import { useAnnouncement } from "@/hooks/use-announcement";
 import { spacing } from "@/lib/theme/metrics";
 import { AppText } from "../AppText";
 import { RegisterFieldViewContext } from "./form-contexts";
+import { SuggestedBadge } from "./SuggestedBadge";
 import { useFieldState } from "./use-field-state";
 
 interface FieldFrameProps {
@@ -15,7 +16,7 @@ interface FieldFrameProps {
 
 /** Surrounds a field's control with its label and its error. */
 export function FieldFrame({ label, hint, children }: FieldFrameProps) {
-  const { field, errorMessage } = useFieldState();
+  const { field, errorMessage, isSuggested } = useFieldState();
   const registerFieldView = use(RegisterFieldViewContext);
   useAnnouncement(errorMessage);
   return (
@@ -25,6 +26,7 @@ export function FieldFrame({ label, hint, children }: FieldFrameProps) {
           <AppText variant="labelSmall" color={errorMessage ? "error" : "onSurfaceVariant"}>
             {label}
           </AppText>
+          {isSuggested && <SuggestedBadge fieldLabel={label} />}
         </View>
       )}
       {children}

@@ -9,3 +9,6 @@ export const { fieldContext, formContext, useFieldContext, useFormContext } =
 export const RegisterFieldViewContext = createContext<
   (fieldName: string, view: View | null) => void
 >(() => undefined);
+
+/** A field is marked as suggested while it has the value that is listed under its name. */
+export const SuggestedValuesContext = createContext<Record<string, unknown>>({});

@@ -1,6 +1,7 @@
 import { useStore } from "@tanstack/react-form";
+import { use } from "react";
 import { getVisibleError } from "./field-errors";
-import { useFieldContext } from "./form-contexts";
+import { SuggestedValuesContext, useFieldContext } from "./form-contexts";
 
 /** The state of the enclosing `AppField`. */
 export function useFieldState<Value>() {
@@ -10,5 +11,7 @@ export function useFieldState<Value>() {
   const errorMessage = useStore(field.store, (state) =>
     getVisibleError(state.meta, hasTriedToSave),
   );
-  return { field, value, errorMessage };
+  const suggestedValue = use(SuggestedValuesContext)[field.name];
+  const isSuggested = value !== undefined && value === suggestedValue;
+  return { field, value, errorMessage, isSuggested };
 }

@@ -3,6 +3,12 @@ import { OptionSheet, type SheetOption } from "../OptionSheet";
 
 const OPTIONS: SheetOption[] = [
   {
+    icon: "camera-outline",
+    label: "Scan label",
+    description: "We fill in what we can read",
+    onPress: () => router.navigate("/scan"),
+  },
+  {
     icon: "pencil-outline",
     label: "Enter manually",
     description: "Only the producer and type are needed",

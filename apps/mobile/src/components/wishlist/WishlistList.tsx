@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { StyleSheet } from "react-native";
+import { useBottlePrefill } from "@/contexts/bottle-prefill-context";
 import { useSettings } from "@/contexts/collection-context";
 import { useWishlistDeletion } from "@/hooks/use-wishlist-deletion";
 import { useWriteAction } from "@/hooks/use-write-action";
@@ -17,10 +18,6 @@ function openEditForm(item: WishlistItem) {
   router.navigate(`/wishlist/${item.id}`);
 }
 
-function openBottleForm(item: WishlistItem) {
-  router.navigate(`/bottles/new?wishlistItemId=${item.id}`);
-}
-
 function getRowKey(row: WishlistRow): string {
   if (typeof row === "string") return row;
   return isBottleEntry(row) ? row.bottle.id : row.id;
@@ -29,21 +26,25 @@ function getRowKey(row: WishlistRow): string {
 export function WishlistList({ query, onClearQuery }: { query: string; onClearQuery: () => void }) {
   const { proofUnit } = useSettings();
   const { rows, hasNoMatches } = useWishlistRows(query);
+  const { openBottleForm } = useBottlePrefill();
   const runWrite = useWriteAction();
   const deleteWithUndo = useWishlistDeletion();
   const deleteItem = (item: WishlistItem) => runWrite(() => deleteWithUndo(item), item.id);
+
+  function moveToShelf(item: WishlistItem) {
+    openBottleForm({
+      source: "wishlist",
+      bottle: { ...item, notes: item.note },
+      wishlistItemId: item.id,
+    });
+  }
 
   function renderRow({ item: row }: { item: WishlistRow }) {
     if (typeof row === "string") return <SectionLabel style={styles.heading}>{row}</SectionLabel>;
     if (isBottleEntry(row))
       return <BottleCard entry={row} proofUnit={proofUnit} onPress={openBottle} />;
     return (
-      <WishlistCard
-        item={row}
-        onEdit={openEditForm}
-        onGotIt={openBottleForm}
-        onDelete={deleteItem}
-      />
+      <WishlistCard item={row} onEdit={openEditForm} onGotIt={moveToShelf} onDelete={deleteItem} />
     );
   }
 

@@ -16,3 +16,7 @@ export function selectEntries(state: CollectionState): readonly BottleEntry[] {
 export function selectEntry(state: CollectionState, bottleId: string): BottleEntry | undefined {
   return findEntry(state.shardsByKey[getShardKey(bottleId)], bottleId);
 }
+
+export function selectProducers(state: CollectionState): string[] {
+  return [...new Set(selectEntries(state).map(({ bottle }) => bottle.producer))];
+}
