@@ -12,6 +12,8 @@ const passwordSchema = z.string().normalize("NFKC");
 const newPasswordSchema = passwordSchema
   .min(MIN_PASSWORD_LENGTH)
   .refine((password) => !bcrypt.truncates(password), "must be at most 72 bytes")
+  // bcrypt repeats the password with NUL as the separator, so "a\0a\0a" has the same hash as "a".
+  .refine((password) => !password.includes("\0"), "must not contain NUL")
   .meta({ description: "From 12 characters to 72 bytes of UTF-8, after NFKC normalization." });
 
 const signedInUserSchema = z
