@@ -3,10 +3,11 @@ import { ApiError } from "../api-error.js";
 
 const MAX_PIXEL_COUNT = 25_000_000;
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
+const END_OF_IMAGE_MARKER = Buffer.from([0xff, 0xd9]);
 /** EXIF, XMP and IPTC. Searched for in the whole file, since phones append further images with their own. */
 const METADATA_SIGNATURES = ["Exif\0", "http://ns.adobe.com/x", "Photoshop 3.0\0"];
 const REENCODE_QUALITY = 85;
-/** Shrinking while decoding still reads every block, at a fraction of the cost. */
+/** Shrinking while decoding finds damaged blocks at a fraction of the cost. */
 const DECODE_CHECK_WIDTH = 32;
 
 sharp.block({ operation: ["VipsForeignLoad"] });
@@ -36,6 +37,9 @@ async function decodeJpeg(bytes: Buffer): Promise<SanitizedJpeg> {
       .toBuffer({ resolveWithObject: true });
     return { bytes: data, width: info.width, height: info.height };
   }
+  // The shrunken decode skips the last rows, so it would accept a file that is truncated there.
+  if (bytes.lastIndexOf(END_OF_IMAGE_MARKER) === -1)
+    throw new Error("bytes has no end-of-image marker");
   await sharp(bytes)
     .resize(DECODE_CHECK_WIDTH, DECODE_CHECK_WIDTH, { fit: "fill", kernel: "nearest" })
     .raw()
