@@ -6,14 +6,17 @@ import { deviceCamera } from "@/lib/adapters/device-camera";
 import { deviceNetwork } from "@/lib/adapters/device-network";
 import { devicePhotoFiles } from "@/lib/adapters/device-photo-files";
 import { devicePhotoPicker } from "@/lib/adapters/device-photo-picker";
+import { deviceSessionStore } from "@/lib/adapters/device-session-store";
 import { deviceShareSheet } from "@/lib/adapters/device-share-sheet";
 import type { Services } from "@/lib/services";
+import { createDevServerConnection } from "./create-dev-server-connection";
 import type { DevOptions } from "./dev-options";
 import { browserShareSheet } from "./fakes/browser-share-sheet";
 import { FakeLabelReader } from "./fakes/fake-label-reader";
 import { FakeNetwork } from "./fakes/fake-network";
 import { createFileStorage } from "./fakes/file-storage";
 import { openIndexedDbPhotoFiles } from "./fakes/indexed-db-photo-files";
+import { createIndexedDbSessionStore } from "./fakes/indexed-db-session-store";
 import { createIndexedDbStorage } from "./fakes/indexed-db-storage";
 import { ScrollViewPager } from "./fakes/ScrollViewPager";
 import { withCorruptShard, withFailingWrites } from "./fakes/storage-faults";
@@ -23,13 +26,14 @@ const LABEL_LATENCY_MS = 800;
 
 type PlatformServices = Pick<
   Services,
-  "storage" | "photoFiles" | "shareSheet" | "openSystemSettings"
+  "storage" | "photoFiles" | "sessionStore" | "shareSheet" | "openSystemSettings"
 >;
 
 async function createBrowserServices({ seed }: DevOptions): Promise<PlatformServices> {
   return {
     storage: createIndexedDbStorage(`dramvine-${seed}`),
     photoFiles: await openIndexedDbPhotoFiles(`dramvine-${seed}-photos`),
+    sessionStore: createIndexedDbSessionStore(`dramvine-${seed}-session`),
     shareSheet: browserShareSheet,
     openSystemSettings: async () => console.info("A phone would open its system settings."),
   };
@@ -40,6 +44,7 @@ function createExpoGoServices({ seed }: DevOptions): PlatformServices {
     // Expo Go ignores the config plugin that raises Android's 6 MB AsyncStorage limit.
     storage: seed === "none" ? AsyncStorage : createFileStorage(`dramvine-${seed}`),
     photoFiles: devicePhotoFiles,
+    sessionStore: deviceSessionStore,
     shareSheet: deviceShareSheet,
     openSystemSettings: openSettings,
   };
@@ -61,6 +66,7 @@ export async function createDevServices(options: DevOptions): Promise<Services> 
     camera: deviceCamera,
     labelReader: new FakeLabelReader(options.label, LABEL_LATENCY_MS),
     network: options.offline ? new FakeNetwork(false) : deviceNetwork,
+    server: createDevServerConnection(options),
     Pager: ScrollViewPager,
     createId: randomUUID,
   };

@@ -12,6 +12,12 @@ const devOptionsSchema = z.object({
   label: z.enum(LABEL_OUTCOMES).default("default"),
   /** The app sees no network. */
   offline: z.stringbool().default(false),
+  /** The fake is in memory and has the test login. */
+  server: z.enum(["real", "fake"]).default("real"),
+  /** The fake server's delay before each response. */
+  serverLatencyMs: z.coerce.number().int().min(0).default(0),
+  /** The fake server is unreachable, or answers every request with 503. */
+  serverFault: z.enum(["offline", "refuse"]).optional(),
 });
 
 export type DevOptions = z.infer<typeof devOptionsSchema>;
