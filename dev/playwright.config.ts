@@ -1,5 +1,6 @@
 import { defineConfig } from "@playwright/test";
 import { findChromium } from "./e2e/find-chromium";
+import { SERVER_PORT, SERVER_URL } from "./e2e/real-server";
 
 const PORT = 8091;
 const BASE_URL = `http://localhost:${PORT}`;
@@ -31,13 +32,27 @@ export default defineConfig({
       ],
     },
   },
-  webServer: {
-    command: `npx expo start --localhost --port ${PORT}`,
-    url: `${BASE_URL}/status`,
-    env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
-    reuseExistingServer: !IS_CI,
-    timeout: 120_000,
-    // Playwright signals the whole process group, which includes Metro's workers.
-    gracefulShutdown: { signal: "SIGTERM", timeout: 5_000 },
-  },
+  webServer: [
+    {
+      command: `npx expo start --localhost --port ${PORT}`,
+      url: `${BASE_URL}/status`,
+      env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_PUBLIC_DEV_SERVER_PORT: SERVER_PORT },
+      reuseExistingServer: !IS_CI,
+      timeout: 120_000,
+      // Playwright signals the whole process group, which includes Metro's workers.
+      gracefulShutdown: { signal: "SIGTERM", timeout: 5_000 },
+    },
+    {
+      command: "npm run dev:temporary --prefix ../apps/backend",
+      url: `${SERVER_URL}/health`,
+      env: {
+        PORT: SERVER_PORT,
+        ALLOWED_ORIGINS: BASE_URL,
+        LOG_LEVEL: "warn",
+        SIGN_INS_PER_ADDRESS: "10000",
+      },
+      // The server drops its temporary database when it receives SIGTERM.
+      gracefulShutdown: { signal: "SIGTERM", timeout: 15_000 },
+    },
+  ],
 });
