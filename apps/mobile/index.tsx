@@ -8,9 +8,12 @@ import { deviceLabelReader } from "@/lib/adapters/device-label-reader";
 import { deviceNetwork } from "@/lib/adapters/device-network";
 import { devicePhotoFiles } from "@/lib/adapters/device-photo-files";
 import { devicePhotoPicker } from "@/lib/adapters/device-photo-picker";
+import { deviceSessionStore } from "@/lib/adapters/device-session-store";
 import { deviceShareSheet } from "@/lib/adapters/device-share-sheet";
 import { DevicePager } from "@/lib/adapters/DevicePager";
 import type { Services } from "@/lib/services";
+
+const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
 
 const services: Services = {
   storage: AsyncStorage,
@@ -19,6 +22,8 @@ const services: Services = {
   camera: deviceCamera,
   labelReader: deviceLabelReader,
   network: deviceNetwork,
+  server: serverUrl ? { baseUrl: serverUrl, fetch: (request) => fetch(request) } : undefined,
+  sessionStore: deviceSessionStore,
   shareSheet: deviceShareSheet,
   Pager: DevicePager,
   createId: randomUUID,

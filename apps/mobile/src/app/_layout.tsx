@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { AppThemeProvider } from "@/components/AppThemeProvider";
 import { LoadingState } from "@/components/LoadingState";
+import { AccountProvider } from "@/contexts/account-context";
 import { BottlePrefillProvider } from "@/contexts/bottle-prefill-context";
 import { CollectionProvider, useCollectionState } from "@/contexts/collection-context";
 import { ToastProvider } from "@/contexts/toast-context";
@@ -23,25 +24,33 @@ function RootStack() {
   return <Stack screenOptions={{ headerShown: false }} />;
 }
 
-export default function RootLayout() {
+function ThemedApp() {
   const areFontsReady = useAppFonts();
+  const appearance = useCollectionState((state) => state.settings.appearance);
+  if (!areFontsReady) return null;
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <AppThemeProvider appearance={appearance}>
+          <ToastProvider>
+            <BottomSheetModalProvider>
+              <RootStack />
+            </BottomSheetModalProvider>
+          </ToastProvider>
+        </AppThemeProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+export default function RootLayout() {
   return (
     <CollectionProvider>
-      {areFontsReady && (
-        <GestureHandlerRootView>
-          <KeyboardProvider>
-            <AppThemeProvider>
-              <ToastProvider>
-                <BottomSheetModalProvider>
-                  <BottlePrefillProvider>
-                    <RootStack />
-                  </BottlePrefillProvider>
-                </BottomSheetModalProvider>
-              </ToastProvider>
-            </AppThemeProvider>
-          </KeyboardProvider>
-        </GestureHandlerRootView>
-      )}
+      <AccountProvider>
+        <BottlePrefillProvider>
+          <ThemedApp />
+        </BottlePrefillProvider>
+      </AccountProvider>
     </CollectionProvider>
   );
 }

@@ -4,13 +4,20 @@ import type { ReactNode } from "react";
 import { useColorScheme } from "react-native";
 import { PaperProvider, ThemeProvider } from "react-native-paper";
 import { useReducedMotion } from "react-native-reanimated";
+import type { Settings } from "@/lib/domain/settings";
 import { darkTheme, lightTheme } from "@/lib/theme/themes";
 import { renderPaperIcon } from "./Icon";
 
 const PAPER_SETTINGS = { icon: renderPaperIcon };
 
-export function AppThemeProvider({ children }: { children: ReactNode }) {
-  const isDark = useColorScheme() === "dark";
+interface AppThemeProviderProps {
+  appearance?: Settings["appearance"];
+  children: ReactNode;
+}
+
+export function AppThemeProvider({ appearance = "system", children }: AppThemeProviderProps) {
+  const systemScheme = useColorScheme();
+  const isDark = (appearance === "system" ? systemScheme : appearance) === "dark";
   const isMotionReduced = useReducedMotion();
   const theme = isDark ? darkTheme : lightTheme;
   const { primary, background, surface, onSurface, outlineVariant, error } = theme.colors;

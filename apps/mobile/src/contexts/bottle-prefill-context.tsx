@@ -8,6 +8,8 @@ import { useRequiredContext } from "./use-required-context";
 export interface BottlePrefill {
   source: Bottle["source"];
   bottle?: Partial<BottleInput>;
+  /** The id that a recovered bottle had before. */
+  bottleId?: string;
   /** Temporary files, which the form deletes when it closes. */
   photos?: DraftPhoto[];
   suggestion?: ScanSuggestion;

@@ -1,4 +1,5 @@
 import type { ComponentType, ReactElement, Ref } from "react";
+import type { SignedInUser } from "./api/api-client";
 import type { ImageFile } from "./domain/photo";
 import type { LabelText } from "./label/label-types";
 
@@ -10,6 +11,11 @@ export interface KeyValueStorage {
 /** Photo files. A `localUri` is relative to the document directory. */
 export interface PhotoFileStore {
   copyFile(sourceUri: string, localUri: string): Promise<void>;
+  writeFile(localUri: string, bytes: Uint8Array): Promise<void>;
+  /** Returns the file's absolute URI. */
+  writeTemporaryFile(bytes: Uint8Array): Promise<string>;
+  hasFile(localUri: string): Promise<boolean>;
+  openFile(localUri: string): Promise<Blob>;
   /** Succeeds when the file does not exist. */
   deleteFile(localUri: string): Promise<void>;
   /** Succeeds when the file does not exist. */
@@ -39,6 +45,20 @@ export interface LabelReader {
 
 export interface NetworkMonitor {
   isOnline(): Promise<boolean>;
+  /** Returns a function that unsubscribes. */
+  onReconnect(listener: () => void): () => void;
+}
+
+export interface ServerConnection {
+  baseUrl: string;
+  fetch: (request: Request) => Promise<Response>;
+}
+
+/** Secure storage for the bearer token. */
+export interface SessionStore {
+  read(): Promise<SignedInUser | undefined>;
+  write(session: SignedInUser): Promise<void>;
+  clear(): Promise<void>;
 }
 
 export interface CameraHandle {
@@ -75,6 +95,9 @@ export interface Services {
   camera: Camera;
   labelReader: LabelReader;
   network: NetworkMonitor;
+  /** Undefined in a build without a server address, which has no photo backup. */
+  server: ServerConnection | undefined;
+  sessionStore: SessionStore;
   shareSheet: ShareSheet;
   Pager: ComponentType<PagerProps>;
   /** A random lowercase UUID. */

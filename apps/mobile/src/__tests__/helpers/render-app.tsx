@@ -5,6 +5,8 @@ import { FakeCamera } from "../../../../../dev/fakes/fake-camera";
 import { FakeLabelReader } from "../../../../../dev/fakes/fake-label-reader";
 import { FakeNetwork } from "../../../../../dev/fakes/fake-network";
 import { FakePhotoPicker } from "../../../../../dev/fakes/fake-photo-picker";
+import { FakeServer } from "../../../../../dev/fakes/fake-server";
+import { MemorySessionStore } from "../../../../../dev/fakes/memory-session-store";
 import type { MemoryStorage } from "../../../../../dev/fakes/memory-storage";
 import { RecordingShareSheet } from "../../../../../dev/fakes/recording-share-sheet";
 import { ScrollViewPager } from "../../../../../dev/fakes/ScrollViewPager";
@@ -38,6 +40,8 @@ export async function renderApp({
     camera: new FakeCamera(),
     labelReader: new FakeLabelReader(),
     network: new FakeNetwork(),
+    server: new FakeServer(),
+    sessionStore: new MemorySessionStore(),
     shareSheet: new RecordingShareSheet(),
     openSystemSettings: jest.fn(async () => {}),
   };

@@ -7,7 +7,7 @@ export async function advanceTime(durationMs = 0): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-async function pressByRole(role: "button" | "checkbox" | "radio", name: string | RegExp) {
+async function pressByRole(role: "button" | "checkbox" | "radio" | "tab", name: string | RegExp) {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime();
 }
@@ -18,6 +18,10 @@ export function pressButton(name: string | RegExp): Promise<void> {
 
 export function chooseOption(name: string | RegExp): Promise<void> {
   return pressByRole("radio", name);
+}
+
+export function openTab(name: string): Promise<void> {
+  return pressByRole("tab", name);
 }
 
 export function toggleCheckbox(name: string): Promise<void> {

@@ -8,6 +8,7 @@ import { useWriteAction } from "@/hooks/use-write-action";
 import { formatTitle } from "@/lib/domain/format-bottle";
 import { toBottleFormValues } from "@/lib/forms/bottle-form";
 import { toSuggestedValues } from "@/lib/forms/suggested-values";
+import { deleteRecoveredPhotos } from "@/lib/photo-backup/recovery";
 import { addBottle } from "@/lib/store/bottle-actions";
 import { deleteWishlistItem } from "@/lib/store/wishlist-actions";
 
@@ -21,12 +22,14 @@ export default function NewBottleScreen() {
   const showToast = useShowToast();
   const runWrite = useWriteAction();
 
-  function leaveForm({ bottleId, input, intent }: SavedBottle) {
+  function leaveForm({ bottleId, draft, intent }: SavedBottle) {
+    const removedPhotos = photos.filter((photo) => !draft.photos.some(({ id }) => id === photo.id));
+    runWrite(() => deleteRecoveredPhotos(collection, bottleId, removedPhotos), bottleId);
     // After the bottle's write, so that a failure in between leaves both instead of neither.
     if (wishlistItemId) runWrite(() => deleteWishlistItem(collection, wishlistItemId));
     if (intent === "save") return router.replace(`/bottles/${bottleId}`);
-    showToast({ message: `Saved ${formatTitle(input)}` });
-    const { currency, purchaseDate } = input;
+    showToast({ message: `Saved ${formatTitle(draft.input)}` });
+    const { currency, purchaseDate } = draft.input;
     router.replace({
       pathname: "/scan",
       params: { currency, ...(purchaseDate && { purchaseDate }) },
@@ -39,7 +42,7 @@ export default function NewBottleScreen() {
       initialValues={toBottleFormValues(bottle, photos, settings)}
       initialSuggestedValues={suggestion && toSuggestedValues(suggestion, settings.proofUnit)}
       continueLabel={source === "scan" ? "Save & scan next" : undefined}
-      saveDraft={(draft) => addBottle(collection, draft, source)}
+      saveDraft={(draft) => addBottle(collection, draft, source, prefill.bottleId)}
       onSaved={leaveForm}
     />
   );

@@ -5,6 +5,7 @@ import type { Photo } from "@/lib/domain/photo";
 import { fixedColors } from "@/lib/theme/colors";
 import { radii, spacing } from "@/lib/theme/metrics";
 import { StoredPhoto } from "../bottle/StoredPhoto";
+import { PhotoBackupMark } from "./PhotoBackupMark";
 
 interface PhotoCarouselProps {
   photos: Photo[];
@@ -35,6 +36,7 @@ export function PhotoCarousel({
             >
               <StoredPhoto photo={photo} contentFit={contentFit} />
             </Pressable>
+            <PhotoBackupMark photo={photo} />
           </View>
         ))}
       </Pager>

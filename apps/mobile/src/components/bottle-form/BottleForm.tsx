@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useCollection, useSettings } from "@/contexts/collection-context";
 import { useSaveState } from "@/hooks/use-save-state";
-import type { BottleInput } from "@/lib/domain/bottle";
+
 import type { BottleEntry } from "@/lib/domain/bottle-entry";
 import { getToday } from "@/lib/domain/calendar-date";
 import { findDuplicate } from "@/lib/domain/duplicates";
@@ -21,7 +21,7 @@ import { useLabelSuggestions } from "./use-label-suggestions";
 export interface SavedBottle {
   /** After "Increase quantity", the id of the record that was increased. */
   bottleId: string;
-  input: BottleInput;
+  draft: BottleDraft;
   intent: SubmitIntent;
 }
 
@@ -57,7 +57,7 @@ export function BottleForm(props: BottleFormProps) {
         await increaseQuantity(collection, mergeTargetId, draft, editedEntry);
         return mergeTargetId;
       },
-      (bottleId) => onSaved({ bottleId, input: draft.input, intent }),
+      (bottleId) => onSaved({ bottleId, draft, intent }),
     );
   }
 

@@ -25,6 +25,8 @@ interface FormScreenProps {
   continueLabel?: string;
   /** "always" for a form whose initial values would be lost too, "never" for one with nothing to lose. */
   confirmExit?: "when-changed" | "always" | "never";
+  /** True when `children` show a failed save, instead of the footer. */
+  isFailureInline?: boolean;
   headerActions?: ReactNode;
   children: ReactNode;
 }
@@ -71,7 +73,10 @@ export function FormScreen(props: FormScreenProps) {
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <ScreenFooter
-          notice={status.name === "failed" && <Notice message={status.message} />}
+          notice={
+            status.name === "failed" &&
+            !props.isFailureInline && <Notice message={status.message} />
+          }
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - insets.bottom)}
         >
           {continueLabel && (

@@ -25,7 +25,8 @@ export function validateCandidate<Output>(
     const fieldName = String(path[0]);
     issues[fieldName] ??= {
       message,
-      isIncomplete: code === "too_small" || candidate[fieldName] === undefined,
+      isIncomplete:
+        code === "too_small" || code === "invalid_format" || candidate[fieldName] === undefined,
     };
   }
   return { isValid: false, issues };

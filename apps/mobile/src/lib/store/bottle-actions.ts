@@ -41,14 +41,17 @@ export async function addBottle(
   collection: Collection,
   { input, photos }: BottleDraft,
   source: Bottle["source"],
+  bottleId = collection.createBottleId(),
 ): Promise<string> {
-  const bottleId = collection.createBottleId();
   const entry = replacePhotos(
     createEntry(bottleId, input, source),
     toPhotoRecords(bottleId, photos, []),
   );
   await writeWithPhotoFiles(collection, bottleId, photos, () =>
-    writeEntry(collection, bottleId, () => entry),
+    writeEntry(collection, bottleId, (storedEntry) => {
+      if (storedEntry) throw new Error(`bottleId must be unused, received "${bottleId}"`);
+      return entry;
+    }),
   );
   return bottleId;
 }
@@ -94,7 +97,7 @@ export async function increaseQuantity(
   // New ids keep the copies independent of the records and files that are deleted with `editedEntry`.
   const addedPhotos = photos
     .slice(0, MAX_PHOTO_COUNT - storedPhotoCount)
-    .map((photo) => ({ ...photo, id: collection.createId() }));
+    .map((photo) => (editedEntry ? { ...photo, id: collection.createId() } : photo));
   const addedTastings = (editedEntry?.tastings ?? []).map((tasting) => ({
     ...tasting,
     id: collection.createId(),

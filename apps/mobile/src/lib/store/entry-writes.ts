@@ -1,5 +1,6 @@
 import type { BottleEntry } from "../domain/bottle-entry";
 import { getPhotoLocalUri, type DraftPhoto, type Photo } from "../domain/photo";
+import { markSynced } from "../domain/upload-state";
 import { logHandledError } from "../log";
 import type { Collection } from "./collection";
 import { selectEntry } from "./selectors";
@@ -52,6 +53,21 @@ export async function updateEntry(
   return { before, after };
 }
 
+function createPhotoRecord(
+  bottleId: string,
+  { id, width, height, recoveredFromUserId }: DraftPhoto,
+): Photo {
+  const photo: Photo = {
+    id,
+    bottleId,
+    localUri: getPhotoLocalUri(id),
+    uploadState: "local",
+    width,
+    height,
+  };
+  return recoveredFromUserId ? markSynced(photo, recoveredFromUserId, id) : photo;
+}
+
 /** The records for `drafts`, in their order. A photo in `storedPhotos` keeps its record. */
 export function toPhotoRecords(
   bottleId: string,
@@ -59,15 +75,7 @@ export function toPhotoRecords(
   storedPhotos: Photo[],
 ): Photo[] {
   return drafts.map(
-    ({ id, width, height }) =>
-      storedPhotos.find((photo) => photo.id === id) ?? {
-        id,
-        bottleId,
-        localUri: getPhotoLocalUri(id),
-        uploadState: "local",
-        width,
-        height,
-      },
+    (draft) => storedPhotos.find(({ id }) => id === draft.id) ?? createPhotoRecord(bottleId, draft),
   );
 }
 

@@ -1,0 +1,5 @@
+import { AccountForm } from "@/components/settings/AccountForm";
+
+export default function CreateAccountScreen() {
+  return <AccountForm action="register" />;
+}

@@ -1,0 +1,5 @@
+import { AccountForm } from "@/components/settings/AccountForm";
+
+export default function SignInScreen() {
+  return <AccountForm action="logIn" />;
+}
