@@ -1,5 +1,6 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback, useState } from "react";
+import { useAccount } from "@/contexts/account-context";
 import { logHandledError } from "@/lib/log";
 import { listRecoverableBottles, type RecoverableBottle } from "@/lib/photo-backup/recovery";
 import type { JobContext } from "@/lib/photo-backup/run-job";
@@ -11,6 +12,7 @@ type RecoverableState =
 
 /** Asks the server each time that the screen gains focus. */
 export function useRecoverableBottles(context: JobContext) {
+  const account = useAccount();
   const [state, setState] = useState<RecoverableState>({ status: "loading" });
 
   const loadBottles = useCallback(() => {
@@ -18,10 +20,11 @@ export function useRecoverableBottles(context: JobContext) {
       (bottles) => setState({ status: "loaded", bottles }),
       (error: unknown) => {
         logHandledError(error);
+        account.expireIfUnauthorized(context, error);
         setState({ status: "failed", error });
       },
     );
-  }, [context]);
+  }, [account, context]);
   useFocusEffect(loadBottles);
 
   function retryLoad() {

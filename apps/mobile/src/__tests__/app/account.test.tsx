@@ -117,6 +117,18 @@ describe("backup progress", () => {
     expect(screen.getByText("1 of 1 backed up")).toBeOnTheScreen();
   });
 
+  it("pauses the backup when Settings finds the token revoked and nothing is queued", async () => {
+    const app = await renderSettings();
+    await signIn();
+    app.server.revokeTokens();
+
+    await openTab("Shelf");
+    await openTab("Settings");
+    await advanceTime(100);
+
+    expect(screen.getByText("Backup is paused. Sign in again to continue.")).toBeOnTheScreen();
+  });
+
   it("asks the user to sign in again after a 401", async () => {
     const app = await renderWithFailedUpload();
     app.server.refusal = undefined;

@@ -4,7 +4,7 @@ import { idSchema } from "./field-schemas";
 /** The failed attempts of an upload or a remote delete. */
 const retryStateSchema = z.object({
   attemptCount: z.int().positive(),
-  failure: z.enum(["unreachable", "server", "quota", "rejected", "missing-file"]),
+  failure: z.enum(["unreachable", "server", "quota", "rejected", "missing-file", "phone-storage"]),
   /** Milliseconds since the epoch. Absent when no automatic retry is left. */
   nextAttemptAtMs: z.number().optional(),
 });

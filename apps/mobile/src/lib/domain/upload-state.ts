@@ -6,7 +6,7 @@ import type { BackupFailure, Photo, RetryState, UploadState } from "./photo";
 
 export const RETRY_DELAYS_MS = [30_000, 120_000, 600_000];
 
-const TRANSIENT_FAILURES: readonly BackupFailure[] = ["unreachable", "server"];
+const TRANSIENT_FAILURES: readonly BackupFailure[] = ["unreachable", "server", "phone-storage"];
 
 export function getUploadState(photo: Photo, userId: string): UploadState {
   return photo.uploadUserId === userId ? photo.uploadState : "local";

@@ -69,8 +69,7 @@ export class Account {
     try {
       await state.context.client.deleteAccount();
     } catch (error) {
-      if (hasStatus(error, 401) && this.store.getState() === state)
-        this.setState({ status: "expired" });
+      this.expireIfUnauthorized(state.context, error);
       throw error;
     }
     // Another account may have signed in during the request.
@@ -82,6 +81,14 @@ export class Account {
     this.jobMutex
       .runExclusive(() => this.removeAccountRecords(state.context.userId))
       .catch(logHandledError);
+  }
+
+  /** Call it with the error of a request that was sent with `context`. */
+  expireIfUnauthorized(context: JobContext, error: unknown): void {
+    const state = this.store.getState();
+    if (hasStatus(error, 401) && state.status === "signed-in" && state.context === context) {
+      this.setState({ status: "expired" });
+    }
   }
 
   /** Stops the queue without changing what is stored. */

@@ -132,14 +132,12 @@ export class BackupQueue {
     });
   }
 
-  /** Rejects only with a storage or file error. */
+  /** Rejects only when the outcome cannot be stored. */
   private async attemptJob(job: BackupJob): Promise<void> {
     const { collection, userId, onUnauthorized } = this.options;
     try {
       await runJob(this.options, job, () => this.isStopped);
     } catch (error) {
-      const failure = classifyFailure(error);
-      if (!failure) throw error;
       logHandledError(error);
       if (hasStatus(error, 429)) {
         this.schedule.pauseAllJobs(error.retryAfterMs ?? DEFAULT_PAUSE_MS);
@@ -147,7 +145,7 @@ export class BackupQueue {
         if (!this.isStopped) onUnauthorized();
         this.stop();
       } else {
-        return this.recordFailure([job], failure);
+        return this.recordFailure([job], classifyFailure(error));
       }
       // Neither status says anything about this job, so it keeps its attempts.
       await rescheduleJobs(collection, userId, [job], ({ retry }) => retry);

@@ -38,7 +38,7 @@ export class JobSchedule {
     this.pausedUntilMs = this.clock.getTimeMs() + Math.min(durationMs, MAX_PAUSE_MS);
   }
 
-  /** For a storage or file error, whose retry state may be impossible to store. Other jobs continue. */
+  /** For a job whose retry state could not be stored. Other jobs continue. */
   deferJob(job: BackupJob): void {
     const errorCount = this.deferralsByJobKey.get(getJobKey(job))?.errorCount ?? 0;
     this.deferralsByJobKey.set(getJobKey(job), {
