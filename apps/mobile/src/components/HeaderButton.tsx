@@ -10,6 +10,7 @@ interface HeaderButtonProps {
   onPress: () => void;
   iconColor?: string;
   containerColor?: string;
+  isDisabled?: boolean;
 }
 
 export function HeaderButton({
@@ -18,12 +19,14 @@ export function HeaderButton({
   onPress,
   iconColor,
   containerColor,
+  isDisabled,
 }: HeaderButtonProps) {
   const colors = useColors();
   return (
     <IconButton
       icon={icon}
       accessibilityLabel={label}
+      disabled={isDisabled}
       onPress={onPress}
       iconColor={iconColor ?? colors.onSurface}
       containerColor={containerColor}

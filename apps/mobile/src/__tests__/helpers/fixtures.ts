@@ -108,3 +108,7 @@ export function buildWishlistItemFixture(overrides: Partial<WishlistItem> = {}):
     ...overrides,
   };
 }
+
+export function buildEntryFixtures(...overrides: EntryOverrides[]): BottleEntry[] {
+  return overrides.map((entryOverrides) => buildEntryFixture(entryOverrides));
+}

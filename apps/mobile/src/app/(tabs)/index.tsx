@@ -2,6 +2,7 @@ import { useState } from "react";
 import { AddButton } from "@/components/AddButton";
 import { AddBottleSheet } from "@/components/shelf/AddBottleSheet";
 import { EmptyShelf } from "@/components/shelf/EmptyShelf";
+import { ShelfHeaderActions } from "@/components/shelf/ShelfHeaderActions";
 import { ShelfList } from "@/components/shelf/ShelfList";
 import { TabScreen } from "@/components/TabScreen";
 import { useEntries } from "@/contexts/collection-context";
@@ -11,7 +12,7 @@ export default function ShelfScreen() {
   const [isAddSheetOpen, setAddSheetOpen] = useState(false);
   const openAddSheet = () => setAddSheetOpen(true);
   return (
-    <TabScreen title="Shelf">
+    <TabScreen title="Shelf" actions={entries.length > 0 && <ShelfHeaderActions />}>
       {entries.length === 0 ? (
         <EmptyShelf onAdd={openAddSheet} />
       ) : (

@@ -34,9 +34,8 @@ export function BottleFactsCard({ bottle }: { bottle: Bottle }) {
   return (
     <Card style={styles.card}>
       {listBottleFacts(bottle, proofUnit).map((fact) => (
-        <Fact key={fact.label} {...fact} columnCount={columnCount} />
+        <Fact key={fact.label} {...fact} columnCount={fact.isWide ? 1 : columnCount} />
       ))}
-      {bottle.notes && <Fact label="Notes" value={bottle.notes} columnCount={1} />}
     </Card>
   );
 }

@@ -5,6 +5,7 @@ import { formatRating, getAverageRating } from "@/lib/domain/ratings";
 import { formatCount } from "@/lib/domain/text";
 import { spacing } from "@/lib/theme/metrics";
 import { AppText } from "../AppText";
+import { ReadinessBadge } from "../bottle/ReadinessBadge";
 import { RatingFigure } from "../tasting/RatingFigure";
 
 export function BottleTitle({ entry: { bottle, tastings } }: { entry: BottleEntry }) {
@@ -24,6 +25,7 @@ export function BottleTitle({ entry: { bottle, tastings } }: { entry: BottleEntr
               {bottle.name}
             </AppText>
           )}
+          <ReadinessBadge bottle={bottle} />
         </View>
         {averageRating !== undefined && (
           <View
@@ -46,5 +48,5 @@ export function BottleTitle({ entry: { bottle, tastings } }: { entry: BottleEntr
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: spacing.md, marginTop: 2 },
   rating: { alignItems: "flex-end", gap: spacing.xs },
-  names: { flex: 1, gap: 2 },
+  names: { flex: 1, gap: 2, alignItems: "flex-start" },
 });

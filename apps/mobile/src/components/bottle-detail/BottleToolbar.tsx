@@ -2,8 +2,10 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useBottlePrefill } from "@/contexts/bottle-prefill-context";
 import { useColors } from "@/hooks/use-colors";
 import type { BottleEntry } from "@/lib/domain/bottle-entry";
+import { pickRecurringFields } from "@/lib/domain/copy-bottle";
 import { goBack } from "@/lib/navigation";
 import { spacing } from "@/lib/theme/metrics";
 import { AppText } from "../AppText";
@@ -22,12 +24,20 @@ interface BottleToolbarProps {
 export function BottleToolbar({ entry, isOpaque }: BottleToolbarProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const { openBottleForm } = useBottlePrefill();
   const [overlay, setOverlay] = useState<"share" | "menu" | "delete">();
   const closeOverlay = () => setOverlay(undefined);
   const { id, kind, producer } = entry.bottle;
   const heroColor = colors[`${kind}Container`];
   const containerColor = entry.photos.length > 0 ? heroColor : undefined;
   const menuOptions: SheetOption[] = [
+    {
+      icon: "content-copy",
+      label: "Add another like this",
+      description: "For the next vintage or batch",
+      onPress: () =>
+        openBottleForm({ source: "manual", bottle: pickRecurringFields(entry.bottle) }),
+    },
     {
       icon: "bookmark-plus-outline",
       label: "Add to wishlist",

@@ -14,6 +14,7 @@ import { FormScreen } from "../form/FormScreen";
 import { useValidatedForm, type SubmitIntent } from "../form/use-validated-form";
 import { DuplicateDialog } from "./DuplicateDialog";
 import { IDENTITY_FIELD_MAP, IdentityFields } from "./IdentityFields";
+import { MoreDetailsFields } from "./MoreDetailsFields";
 import { PhotosField } from "./PhotosField";
 import { PurchaseFields } from "./PurchaseFields";
 import { useLabelSuggestions } from "./use-label-suggestions";
@@ -116,6 +117,7 @@ export function BottleForm(props: BottleFormProps) {
             />
           )}
         </form.AppField>
+        <MoreDetailsFields form={form} />
       </SuggestedValuesContext>
       {duplicate && (
         <DuplicateDialog

@@ -1,10 +1,10 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import type { BottleEntry } from "@/lib/domain/bottle-entry";
-import { formatSubtitle, formatVintageOrStrength } from "@/lib/domain/format-bottle";
-import { formatRating, getAverageRating } from "@/lib/domain/ratings";
+import { describeEntry, formatCardDetails } from "@/lib/domain/format-bottle";
+import { getAverageRating } from "@/lib/domain/ratings";
 import type { ProofUnit } from "@/lib/domain/settings";
-import { capitalizeText, formatCount, formatInteger, joinDefined } from "@/lib/domain/text";
+import { capitalizeText, formatInteger } from "@/lib/domain/text";
 import { spacing } from "@/lib/theme/metrics";
 import { COMPACT_FONT_SCALE_LIMIT } from "@/lib/theme/typography";
 import { AppText } from "../AppText";
@@ -21,24 +21,13 @@ interface BottleCardProps {
 
 export const BottleCard = memo(function BottleCard({ entry, proofUnit, onPress }: BottleCardProps) {
   const { bottle } = entry;
-  const details = joinDefined([formatVintageOrStrength(bottle, proofUnit), bottle.region]);
+  const details = formatCardDetails(bottle, proofUnit);
   const averageRating = getAverageRating(entry.tastings);
   const hasSeveral = bottle.quantity > 1;
-  const accessibilityLabel = joinDefined(
-    [
-      bottle.producer,
-      formatSubtitle(bottle),
-      details,
-      bottle.status,
-      hasSeveral && formatCount(bottle.quantity, "bottle"),
-      averageRating && `rated ${formatRating(averageRating)}`,
-    ],
-    ", ",
-  );
   return (
     <TouchableCard
       testID="bottle-card"
-      aria-label={accessibilityLabel}
+      aria-label={describeEntry(entry, proofUnit)}
       onPress={() => onPress(bottle.id)}
       style={styles.card}
     >

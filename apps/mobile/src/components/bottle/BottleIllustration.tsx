@@ -1,36 +1,40 @@
 import { useId } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Svg, { ClipPath, Defs, G, Path, Rect, Text as SvgText } from "react-native-svg";
 import { useColors } from "@/hooks/use-colors";
-import type { Identity } from "@/lib/domain/bottle";
-import { getTypeOrDefault, type BottleStatus } from "@/lib/domain/bottle-types";
+import type { Bottle, Identity } from "@/lib/domain/bottle";
+import { getTypeOrDefault } from "@/lib/domain/bottle-types";
+import type { Photo } from "@/lib/domain/photo";
 import { fixedColors } from "@/lib/theme/colors";
 import { fontFamilies } from "@/lib/theme/typography";
 import { BASE_Y, getBottleArtwork, getLiquidTopY, VIEW_BOX } from "./bottle-artwork";
+import { StoredPhoto } from "./StoredPhoto";
 
-export type IllustratedBottle = Pick<Identity, "kind" | "type" | "producer"> & {
-  status?: BottleStatus;
-};
+export type IllustratedBottle = Pick<Identity, "kind" | "type" | "producer"> &
+  Partial<Pick<Bottle, "status" | "fillPercent">>;
 
 interface BottleIllustrationProps {
   bottle: IllustratedBottle;
+  /** Covers the drawn label. */
+  labelPhoto?: Photo;
   height: number;
 }
 
 const CENTER_X = VIEW_BOX.width / 2;
 
-export function BottleIllustration({ bottle, height }: BottleIllustrationProps) {
+export function BottleIllustration({ bottle, labelPhoto, height }: BottleIllustrationProps) {
   const colors = useColors();
   const clipId = `glass${useId().replace(/\W/g, "")}`;
   const { shape, liquidColor, capsuleColor } = getBottleArtwork(getTypeOrDefault(bottle));
   const { label } = shape;
-  const liquidTopY = getLiquidTopY(shape, bottle.status ?? "sealed");
+  const liquidTopY = getLiquidTopY(shape, bottle);
+  const scale = height / VIEW_BOX.height;
   const labelCenterY = label.y + label.height / 2;
   const [initial = ""] = bottle.producer.toUpperCase();
   return (
     <View aria-hidden>
       <Svg
-        width={(height * VIEW_BOX.width) / VIEW_BOX.height}
+        width={VIEW_BOX.width * scale}
         height={height}
         viewBox={`0 0 ${VIEW_BOX.width} ${VIEW_BOX.height}`}
       >
@@ -64,6 +68,30 @@ export function BottleIllustration({ bottle, height }: BottleIllustrationProps) 
         </SvgText>
         <Rect x={CENTER_X - 10} y={labelCenterY + 9} width={20} height={1.8} fill={capsuleColor} />
       </Svg>
+      {labelPhoto && (
+        <View
+          style={[
+            styles.photoLabel,
+            {
+              left: label.x * scale,
+              top: label.y * scale,
+              width: label.width * scale,
+              height: label.height * scale,
+            },
+          ]}
+        >
+          <StoredPhoto photo={labelPhoto} />
+        </View>
+      )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  photoLabel: {
+    position: "absolute",
+    borderRadius: 2,
+    overflow: "hidden",
+    backgroundColor: fixedColors.labelPaper,
+  },
+});

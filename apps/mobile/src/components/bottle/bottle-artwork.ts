@@ -1,3 +1,4 @@
+import { DEFAULT_FILL_PERCENT, type Bottle } from "@/lib/domain/bottle";
 import type { BottleType } from "@/lib/domain/bottle-types";
 import artwork from "./bottle-shapes.json";
 
@@ -15,9 +16,18 @@ export function getBottleArtwork(type: BottleType) {
   return { shape, liquidColor, capsuleColor };
 }
 
-/** The y coordinate of the liquid's surface. An open bottle's level stays above the label. */
-export function getLiquidTopY(shape: BottleShape, status: "sealed" | "open" | "empty"): number {
+/** How much of the glass above the label a full open bottle fills. The rest tells it from a sealed one. */
+const OPEN_FILL_RATIO = 0.85;
+
+/** The y coordinate of the liquid's surface. An open bottle's levels are spread over the glass above the label. */
+export function getLiquidTopY(
+  shape: BottleShape,
+  {
+    status = "sealed",
+    fillPercent = DEFAULT_FILL_PERCENT,
+  }: Partial<Pick<Bottle, "status" | "fillPercent">>,
+): number {
   if (status === "empty") return BASE_Y;
   if (status === "sealed") return shape.liquidTopY;
-  return shape.label.y - (shape.label.y - shape.liquidTopY) * 0.4;
+  return shape.label.y - (shape.label.y - shape.liquidTopY) * OPEN_FILL_RATIO * (fillPercent / 100);
 }

@@ -10,6 +10,7 @@ import { Chip, ChipScroller } from "../Chip";
 import { HeaderButton } from "../HeaderButton";
 import { OptionSheet } from "../OptionSheet";
 import { SearchField } from "../SearchField";
+import { LocationChip } from "./LocationChip";
 
 const SORT_OPTIONS: { value: ShelfSort; label: string; description: string }[] = [
   { value: "recent", label: "Recently added", description: "Newest first" },
@@ -55,6 +56,10 @@ export function ShelfControls({ query }: { query: ShelfQuery }) {
             }
           />
         ))}
+        <LocationChip
+          location={filter.storageLocation}
+          onChange={(storageLocation) => setFilter({ ...filter, storageLocation })}
+        />
       </ChipScroller>
       {isSortSheetOpen && (
         <OptionSheet

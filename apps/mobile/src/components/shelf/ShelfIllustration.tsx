@@ -12,7 +12,13 @@ export function ShelfIllustration() {
       <View style={styles.bottles}>
         <BottleIllustration
           height={164}
-          bottle={{ kind: "whiskey", type: "bourbon", producer: "D", status: "open" }}
+          bottle={{
+            kind: "whiskey",
+            type: "bourbon",
+            producer: "D",
+            status: "open",
+            fillPercent: 50,
+          }}
         />
         <BottleIllustration height={180} bottle={{ kind: "wine", type: "red", producer: "V" }} />
         <BottleIllustration height={150} bottle={{ kind: "wine", type: "white", producer: "" }} />

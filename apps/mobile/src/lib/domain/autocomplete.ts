@@ -1,7 +1,8 @@
 import type { BottleEntry } from "./bottle-entry";
+import { groupByText } from "./group-by-text";
 import { normalizeText } from "./text";
 
-export type AutocompleteFieldName = "producer" | "region";
+export type AutocompleteFieldName = "producer" | "region" | "storageLocation";
 
 export interface FieldValue {
   text: string;
@@ -15,18 +16,9 @@ export function listFieldValues(
   entries: readonly BottleEntry[],
   field: AutocompleteFieldName,
 ): FieldValue[] {
-  const countByText = new Map<string, number>();
-  for (const { bottle } of entries) {
-    const text = bottle[field];
-    if (text) countByText.set(text, (countByText.get(text) ?? 0) + 1);
-  }
-  const valuesByNormalizedText = new Map<string, FieldValue>();
-  for (const [text] of [...countByText].sort((left, right) => right[1] - left[1])) {
-    const normalizedText = normalizeText(text);
-    if (!valuesByNormalizedText.has(normalizedText))
-      valuesByNormalizedText.set(normalizedText, { text, normalizedText });
-  }
-  return [...valuesByNormalizedText.values()];
+  return groupByText(entries, ({ bottle }) => bottle[field])
+    .filter(({ key }) => key !== "")
+    .map(({ key, text }) => ({ text, normalizedText: key }));
 }
 
 /** The values that have a word starting with `typedText`. */

@@ -12,6 +12,11 @@ import * as fields from "./field-schemas";
 
 export const MAX_PHOTO_COUNT = 4;
 
+export const FILL_PERCENTS = [100, 75, 50, 25] as const;
+export type FillPercent = (typeof FILL_PERCENTS)[number];
+/** The level of an open bottle whose level was never set. */
+export const DEFAULT_FILL_PERCENT = 100;
+
 /** The fields that say which wine or whiskey a record is about. */
 export const identitySchema = z.object({
   kind: z.enum(BOTTLE_KINDS, "Choose wine or whiskey"),
@@ -35,14 +40,22 @@ const bottleFieldsSchema = identitySchema.extend({
   status: z.enum(BOTTLE_STATUSES),
   quantity: fields.quantitySchema,
   notes: fields.noteSchema.optional(),
+  storageLocation: fields.shortTextSchema.optional(),
+  grapeVarieties: fields.shortTextSchema.optional(),
+  abv: fields.abvSchema.optional(),
+  drinkWindowStartYear: fields.drinkWindowYearSchema.optional(),
+  drinkWindowEndYear: fields.drinkWindowYearSchema.optional(),
+  batchCode: fields.shortTextSchema.optional(),
+  /** Of the bottle that is open now. */
+  openedDate: fields.calendarDateSchema.optional(),
 });
 
 /** The fields of a bottle that the user enters. */
 export type BottleInput = z.infer<typeof bottleFieldsSchema>;
 
 const KIND_SPECIFIC_FIELDS = {
-  wine: ["vintage"],
-  whiskey: ["proof", "ageYears"],
+  wine: ["vintage", "grapeVarieties", "abv", "drinkWindowStartYear", "drinkWindowEndYear"],
+  whiskey: ["proof", "ageYears", "batchCode"],
 } as const satisfies Record<BottleKind, (keyof BottleInput)[]>;
 
 type KindSpecificField = (typeof KIND_SPECIFIC_FIELDS)[BottleKind][number];
@@ -77,15 +90,30 @@ export function checkKindConsistency(
   }
 }
 
+function checkBottleConsistency(bottle: BottleInput, context: z.RefinementCtx) {
+  checkKindConsistency(bottle, context);
+  const { drinkWindowStartYear: startYear, drinkWindowEndYear: endYear } = bottle;
+  if (startYear !== undefined && endYear !== undefined && endYear < startYear) {
+    context.addIssue({
+      code: "custom",
+      path: ["drinkWindowEndYear"],
+      message: `Enter ${startYear} or later`,
+    });
+  }
+}
+
 export const bottleSchema = bottleFieldsSchema
   .extend({
     id: fields.idSchema,
+    fillPercent: z.literal(FILL_PERCENTS).optional(),
+    /** One entry per finished bottle. */
+    finishedDates: z.array(fields.calendarDateSchema).optional(),
     photoIds: z.array(fields.idSchema).max(MAX_PHOTO_COUNT),
     source: z.enum(["scan", "manual", "wishlist"]),
     createdAt: fields.timestampSchema,
     updatedAt: fields.timestampSchema,
   })
-  .superRefine(checkKindConsistency);
+  .superRefine(checkBottleConsistency);
 
 export type Bottle = z.infer<typeof bottleSchema>;
 
@@ -95,6 +123,7 @@ export function createBottleInputSchema(today: string) {
     .extend({
       vintage: fields.createVintageInputSchema(getYear(today)).optional(),
       purchaseDate: fields.createPastDateSchema(today).optional(),
+      openedDate: fields.createPastDateSchema(today).optional(),
     })
-    .superRefine(checkKindConsistency);
+    .superRefine(checkBottleConsistency);
 }

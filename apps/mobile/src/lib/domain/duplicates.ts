@@ -33,6 +33,7 @@ const COMPARED_FIELDS: ComparedField[] = [
     isDistinguishing: true,
     formatValue: ({ ageYears }) => (ageYears === undefined ? undefined : formatAge(ageYears)),
   },
+  { label: "Batch", isDistinguishing: true, formatValue: ({ batchCode }) => batchCode },
   { label: "Currency", isDistinguishing: true, formatValue: ({ currency }) => currency },
   {
     label: "Price",

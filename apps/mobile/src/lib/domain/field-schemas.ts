@@ -28,6 +28,11 @@ export const proofSchema = z
   .number("Enter a strength from 0 to 200 proof (0 to 100% ABV)")
   .min(0)
   .max(MAX_PROOF);
+export const abvSchema = z.number("Enter a percentage from 0 to 100").min(0).max(100);
+export const drinkWindowYearSchema = z
+  .int("Enter a year from 1800 to 2200")
+  .min(MIN_VINTAGE)
+  .max(2200);
 export const ageYearsSchema = z.int("Enter an age from 0 to 100").min(0).max(MAX_AGE_YEARS);
 export const sizeMlSchema = z
   .int("Enter a size from 50 to 18,000 ml")

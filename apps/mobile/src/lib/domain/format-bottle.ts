@@ -1,5 +1,7 @@
 import type { BottleInput, Identity } from "./bottle";
+import type { BottleEntry } from "./bottle-entry";
 import { roundToDigits } from "./parse-number";
+import { formatRating, getAverageRating } from "./ratings";
 import type { ProofUnit } from "./settings";
 import { capitalizeText, formatCount, formatInteger, joinDefined } from "./text";
 
@@ -46,4 +48,34 @@ export function formatSubtitle(identity: Identity): string {
 /** "Red · Rioja". */
 export function formatTypeAndRegion(bottle: BottleInput): string {
   return joinDefined([capitalizeText(bottle.type), bottle.region]);
+}
+
+/** The third line of a card: "2019 · Rioja", or "107 proof · Batch 014 · Kentucky". */
+export function formatCardDetails(bottle: BottleInput, proofUnit: ProofUnit): string {
+  return joinDefined([
+    formatVintageOrStrength(bottle, proofUnit),
+    formatBatch(bottle),
+    bottle.region,
+  ]);
+}
+
+/** A bare code such as "014" gets the word "Batch". Anything else describes itself. */
+export function formatBatch({ batchCode }: BottleInput): string | undefined {
+  return batchCode && /^\S*\d\S*$/.test(batchCode) ? `Batch ${batchCode}` : batchCode;
+}
+
+/** A bottle on the Shelf, as a screen reader announces it. */
+export function describeEntry({ bottle, tastings }: BottleEntry, proofUnit: ProofUnit): string {
+  const averageRating = getAverageRating(tastings);
+  return joinDefined(
+    [
+      bottle.producer,
+      formatSubtitle(bottle),
+      formatCardDetails(bottle, proofUnit),
+      bottle.status,
+      bottle.quantity > 1 && formatCount(bottle.quantity, "bottle"),
+      averageRating && `rated ${formatRating(averageRating)}`,
+    ],
+    ", ",
+  );
 }

@@ -1,4 +1,5 @@
 import { MAX_PHOTO_COUNT, omitOtherKindFields, type Bottle, type BottleInput } from "./bottle";
+import { formatDrinkWindow } from "./drink-window";
 import { listDifferences } from "./duplicates";
 import { MAX_NOTE_LENGTH, MAX_QUANTITY } from "./field-schemas";
 import { roundToDigits } from "./parse-number";
@@ -32,17 +33,33 @@ function mergeNotes(
 }
 
 /** "Increase quantity": adds the entered bottles to `existing`, and fills the fields that it lacks. */
-export function mergeDuplicate(existing: Bottle, entered: BottleInput): Bottle {
+export function mergeDuplicate(
+  existing: Bottle,
+  entered: BottleInput,
+  enteredFinishedDates?: string[],
+): Bottle {
   const isRestock = existing.status === "empty";
+  const drinkWindow = formatDrinkWindow(existing) ? existing : entered;
   return omitOtherKindFields({
     ...existing,
     ...mergePrices(existing, entered),
     region: existing.region ?? entered.region,
     proof: existing.proof ?? entered.proof,
     ageYears: existing.ageYears ?? entered.ageYears,
+    storageLocation: isRestock
+      ? (entered.storageLocation ?? existing.storageLocation)
+      : (existing.storageLocation ?? entered.storageLocation),
+    grapeVarieties: existing.grapeVarieties ?? entered.grapeVarieties,
+    abv: existing.abv ?? entered.abv,
+    batchCode: existing.batchCode ?? entered.batchCode,
+    drinkWindowStartYear: drinkWindow.drinkWindowStartYear,
+    drinkWindowEndYear: drinkWindow.drinkWindowEndYear,
     purchaseDate: isRestock
       ? (entered.purchaseDate ?? existing.purchaseDate)
       : (existing.purchaseDate ?? entered.purchaseDate),
+    finishedDates: enteredFinishedDates
+      ? [...(existing.finishedDates ?? []), ...enteredFinishedDates].sort()
+      : existing.finishedDates,
     status: isRestock ? "sealed" : existing.status,
     quantity: countOnHand(existing) + entered.quantity,
     notes: mergeNotes(existing.notes, entered.notes),
@@ -58,6 +75,14 @@ export function getMergeRefusal(existing: Bottle, entered: BottleInput): string 
   return undefined;
 }
 
+const DESCRIPTIVE_FIELDS: Record<string, (bottle: BottleInput) => string | undefined> = {
+  region: (bottle) => bottle.region,
+  "storage location": (bottle) => bottle.storageLocation,
+  grapes: (bottle) => bottle.grapeVarieties,
+  alcohol: ({ abv }) => (abv === undefined ? undefined : `${abv}%`),
+  "drinking window": formatDrinkWindow,
+};
+
 /** What the user entered that the merged record would not keep, in the user's words. */
 export function listMergeLosses(
   existing: Bottle,
@@ -70,8 +95,10 @@ export function listMergeLosses(
   const losses = listDifferences(merged, entered, proofUnit)
     .filter((difference) => difference.isDistinguishing || !isPriceAveraged)
     .map(({ label, enteredValue }) => `${label.toLowerCase()} (${enteredValue})`);
-  if (entered.region && normalizeText(entered.region) !== normalizeText(merged.region ?? "")) {
-    losses.push(`region (${entered.region})`);
+  for (const [label, getText] of Object.entries(DESCRIPTIVE_FIELDS)) {
+    const enteredText = getText(entered);
+    if (enteredText && normalizeText(enteredText) !== normalizeText(getText(merged) ?? ""))
+      losses.push(`${label} (${enteredText})`);
   }
   if (entered.status !== "sealed" && entered.status !== merged.status)
     losses.push(`status (${entered.status})`);

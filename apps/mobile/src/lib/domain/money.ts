@@ -5,25 +5,26 @@ export interface Money {
   amount: number;
 }
 
-/** Adds amounts per currency in integer minor units, so that a sum has no floating-point drift. */
+/** Adds in integer minor units, so that the sum has no floating-point drift. */
+export function sumAmounts(currency: string, amounts: readonly number[]): number {
+  const scale = 10 ** getFractionDigitCount(currency);
+  return amounts.reduce((minorUnits, amount) => minorUnits + Math.round(amount * scale), 0) / scale;
+}
+
+/** Adds amounts per currency. */
 export class MoneyTotals {
-  private readonly minorUnitsByCurrency = new Map<string, number>();
+  private readonly amountsByCurrency = new Map<string, number[]>();
 
   add(currency: string, amount: number): void {
-    const minorUnits = Math.round(amount * 10 ** getFractionDigitCount(currency));
-    this.minorUnitsByCurrency.set(
-      currency,
-      (this.minorUnitsByCurrency.get(currency) ?? 0) + minorUnits,
-    );
+    const amounts = this.amountsByCurrency.get(currency);
+    if (amounts) amounts.push(amount);
+    else this.amountsByCurrency.set(currency, [amount]);
   }
 
   /** One total per currency: `firstCurrency`, then the others by code. */
   getTotals(firstCurrency: string): Money[] {
-    return [...this.minorUnitsByCurrency]
-      .map(([currency, minorUnits]) => ({
-        currency,
-        amount: minorUnits / 10 ** getFractionDigitCount(currency),
-      }))
+    return [...this.amountsByCurrency]
+      .map(([currency, amounts]) => ({ currency, amount: sumAmounts(currency, amounts) }))
       .sort((left, right) => compareCurrencies(left.currency, right.currency, firstCurrency));
   }
 }

@@ -4,7 +4,7 @@ import { normalizeText } from "./text";
 import type { WishlistItemInput } from "./wishlist-item";
 
 export type SearchableRecord = Identity &
-  Pick<BottleInput, "notes"> &
+  Pick<BottleInput, "notes" | "storageLocation" | "batchCode" | "grapeVarieties"> &
   Pick<WishlistItemInput, "note">;
 
 function normalizeSearchText(text: string): string {
@@ -20,6 +20,9 @@ export const getSearchText = memoizeByReference((record: SearchableRecord) =>
       record.type,
       record.vintage,
       record.notes ?? record.note,
+      record.storageLocation,
+      record.batchCode,
+      record.grapeVarieties,
     ].join(" "),
   ),
 );

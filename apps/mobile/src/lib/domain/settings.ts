@@ -8,6 +8,7 @@ export const settingsSchema = z.object({
   proofUnit: z.enum(["proof", "abv"]),
   analyticsEnabled: z.boolean(),
   appearance: z.enum(APPEARANCES).default("system"),
+  shelfView: z.enum(["list", "grid"]).default("list"),
   /** Set while signed in, like `email`. */
   userId: z.string().optional(),
   email: z.string().optional(),
@@ -23,5 +24,6 @@ export function createDefaultSettings(localeCurrency: string | null): Settings {
     proofUnit: "proof",
     analyticsEnabled: false,
     appearance: "system",
+    shelfView: "list",
   };
 }

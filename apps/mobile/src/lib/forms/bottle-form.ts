@@ -20,7 +20,9 @@ import {
   type IdentityFormValues,
 } from "./identity-form";
 
-export interface BottleFormValues extends IdentityFormValues {
+type CellarDetailValues = ReturnType<typeof toCellarDetailValues>;
+
+export interface BottleFormValues extends IdentityFormValues, CellarDetailValues {
   ageYears: string;
   sizeMl: string;
   pricePaid: string;
@@ -30,6 +32,24 @@ export interface BottleFormValues extends IdentityFormValues {
   quantity: string;
   notes: string;
   photos: DraftPhoto[];
+}
+
+function toCellarDetailValues(bottle: Partial<BottleInput>) {
+  return {
+    storageLocation: bottle.storageLocation ?? "",
+    grapeVarieties: bottle.grapeVarieties ?? "",
+    abv: toNumberText(bottle.abv),
+    drinkWindowStartYear: toNumberText(bottle.drinkWindowStartYear),
+    drinkWindowEndYear: toNumberText(bottle.drinkWindowEndYear),
+    batchCode: bottle.batchCode ?? "",
+    openedDate: bottle.openedDate,
+  };
+}
+
+/** True when a field under "More details" has a value. */
+export function hasCellarDetails(values: CellarDetailValues): boolean {
+  const names = Object.keys(toCellarDetailValues({}));
+  return Object.entries(values).some(([name, value]) => names.includes(name) && value);
 }
 
 /** Never three decimals, which `findPriceIssues` would report as ambiguous. */
@@ -46,6 +66,7 @@ export function toBottleFormValues(
 ): BottleFormValues {
   return {
     ...toIdentityFormValues(bottle, settings.proofUnit),
+    ...toCellarDetailValues(bottle),
     ageYears: toNumberText(bottle.ageYears),
     sizeMl: String(bottle.sizeMl ?? DEFAULT_SIZE_ML),
     pricePaid: toPriceText(bottle.pricePaid),
@@ -78,6 +99,13 @@ export function parseBottleForm(
     status: values.status,
     quantity: parseWholeNumber(values.quantity),
     notes: toOptionalText(values.notes),
+    storageLocation: toOptionalText(values.storageLocation),
+    grapeVarieties: toOptionalText(values.grapeVarieties),
+    abv: parseDecimal(values.abv),
+    drinkWindowStartYear: parseDecimal(values.drinkWindowStartYear),
+    drinkWindowEndYear: parseDecimal(values.drinkWindowEndYear),
+    batchCode: toOptionalText(values.batchCode),
+    openedDate: values.status === "open" ? values.openedDate : undefined,
   });
   return validateCandidate(createBottleInputSchema(today), candidate, findPriceIssues(values));
 }

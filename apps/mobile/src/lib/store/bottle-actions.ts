@@ -1,9 +1,10 @@
-import { MAX_PHOTO_COUNT, type Bottle, type BottleInput } from "../domain/bottle";
+import { MAX_PHOTO_COUNT, type Bottle, type BottleInput, type FillPercent } from "../domain/bottle";
 import { replacePhotos, type BottleEntry } from "../domain/bottle-entry";
 import type { BottleStatus } from "../domain/bottle-types";
+import { getToday } from "../domain/calendar-date";
 import { mergeDuplicate } from "../domain/merge-duplicate";
 import type { DraftPhoto } from "../domain/photo";
-import { applyStatus, pickStatusFields } from "../domain/status";
+import { applyStatus, pickStatusFields, setStatusFields } from "../domain/status";
 import type { Collection } from "./collection";
 import {
   toPhotoRecords,
@@ -67,6 +68,7 @@ export function editBottle(
       const { source, createdAt } = entry.bottle;
       const bottle = {
         ...input,
+        ...setStatusFields(entry.bottle, input, getToday()),
         id: bottleId,
         source,
         photoIds: [],
@@ -107,7 +109,10 @@ export async function increaseQuantity(
     updateEntry(collection, targetId, (entry) =>
       replacePhotos(
         {
-          ...changeBottleFields(entry, mergeDuplicate(entry.bottle, input)),
+          ...changeBottleFields(
+            entry,
+            mergeDuplicate(entry.bottle, input, editedEntry?.bottle.finishedDates),
+          ),
           tastings: [...entry.tastings, ...addedTastings],
         },
         [...entry.photos, ...toPhotoRecords(targetId, addedPhotos, [])],
@@ -123,7 +128,7 @@ export function changeStatus(
   status: BottleStatus,
 ): Promise<EntryChange> {
   return updateEntry(collection, bottleId, (entry) =>
-    changeBottleFields(entry, applyStatus(entry.bottle, status)),
+    changeBottleFields(entry, applyStatus(entry.bottle, status, getToday())),
   );
 }
 
@@ -133,5 +138,15 @@ export async function undoStatusChange(
 ): Promise<void> {
   await updateEntry(collection, before.bottle.id, (entry) =>
     changeBottleFields(entry, pickStatusFields(before.bottle)),
+  );
+}
+
+export async function setFillPercent(
+  collection: Collection,
+  bottleId: string,
+  fillPercent: FillPercent,
+): Promise<void> {
+  await updateEntry(collection, bottleId, (entry) =>
+    entry.bottle.status === "open" ? changeBottleFields(entry, { fillPercent }) : entry,
   );
 }

@@ -23,7 +23,7 @@ export function addTasting(
       throw new Error(`newStatus is required for the sealed bottle "${bottleId}"`);
     }
     const changedEntry = newStatus
-      ? changeBottleFields(entry, applyStatus(entry.bottle, newStatus))
+      ? changeBottleFields(entry, applyStatus(entry.bottle, newStatus, input.date))
       : entry;
     return { ...changedEntry, tastings: [...entry.tastings, tasting] };
   });

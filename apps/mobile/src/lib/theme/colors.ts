@@ -24,6 +24,7 @@ const lightTokens = {
   glass: "#E9E4DC",
   glassEdge: "#CFC6BC",
   shelfWood: "#A97C50",
+  chartTrack: "#FFFFFF",
 };
 
 type Tokens = typeof lightTokens;
@@ -54,6 +55,7 @@ const darkTokens: Tokens = {
   glass: "#4A4243",
   glassEdge: "#857A7A",
   shelfWood: "#7D5B3A",
+  chartTrack: "#BBAAA8",
 };
 
 /** Sets every Paper color role, so that none of its default purple remains. */

@@ -4,13 +4,12 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { AppButton } from "@/components/AppButton";
 import { BottleFactsCard } from "@/components/bottle-detail/BottleFactsCard";
 import { BottleHero } from "@/components/bottle-detail/BottleHero";
+import { BottleStatusSection } from "@/components/bottle-detail/BottleStatusSection";
 import { BottleTastingLog } from "@/components/bottle-detail/BottleTastingLog";
 import { BottleTitle } from "@/components/bottle-detail/BottleTitle";
 import { BottleToolbar } from "@/components/bottle-detail/BottleToolbar";
-import { STATUS_OPTIONS } from "@/components/bottle/bottle-options";
 import { NotFoundScreen } from "@/components/NotFoundScreen";
 import { ScreenFooter } from "@/components/ScreenFooter";
-import { SegmentedControl } from "@/components/SegmentedControl";
 import { useEntry } from "@/contexts/collection-context";
 import { useLastDefinedValue } from "@/hooks/use-last-defined-value";
 import { useStatusChange } from "@/hooks/use-status-change";
@@ -38,12 +37,7 @@ export default function BottleDetailScreen() {
         <BottleHero entry={entry} />
         <View style={styles.content}>
           <BottleTitle entry={entry} />
-          <SegmentedControl
-            label="Status"
-            options={STATUS_OPTIONS}
-            value={bottle.status}
-            onChange={changeStatus}
-          />
+          <BottleStatusSection bottle={bottle} onChangeStatus={changeStatus} />
           <BottleFactsCard bottle={bottle} />
           <BottleTastingLog tastings={entry.tastings} />
         </View>
