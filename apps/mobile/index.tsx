@@ -4,6 +4,7 @@ import { randomUUID } from "expo-crypto";
 import { openSettings } from "expo-linking";
 import { AppRoot } from "@/AppRoot";
 import { deviceCamera } from "@/lib/adapters/device-camera";
+import { deviceDocuments } from "@/lib/adapters/device-documents";
 import { deviceLabelReader } from "@/lib/adapters/device-label-reader";
 import { deviceNetwork } from "@/lib/adapters/device-network";
 import { devicePhotoFiles } from "@/lib/adapters/device-photo-files";
@@ -19,6 +20,7 @@ const services: Services = {
   storage: AsyncStorage,
   photoFiles: devicePhotoFiles,
   photoPicker: devicePhotoPicker,
+  documents: deviceDocuments,
   camera: deviceCamera,
   labelReader: deviceLabelReader,
   network: deviceNetwork,

@@ -39,6 +39,28 @@ export interface ShareSheet {
   shareFile(uri: string, mimeType: string): Promise<void>;
 }
 
+export interface PickedDocument {
+  name: string;
+  byteCount: number;
+  /** Returns fewer bytes at the end of the file. */
+  readBytes(offset: number, byteCount: number): Promise<Uint8Array>;
+  close(): Promise<void>;
+}
+
+export interface OutputFile {
+  /** Appends. */
+  write(bytes: Uint8Array): Promise<void>;
+  /** Returns the URI to share. */
+  close(): Promise<string>;
+}
+
+/** Files that enter and leave the app: spreadsheets and backups. */
+export interface DocumentStore {
+  /** Undefined when the user cancels. */
+  pickDocument(): Promise<PickedDocument | undefined>;
+  createOutputFile(name: string): Promise<OutputFile>;
+}
+
 export interface LabelReader {
   read(imageUri: string): Promise<LabelText>;
 }
@@ -92,6 +114,7 @@ export interface Services {
   storage: KeyValueStorage;
   photoFiles: PhotoFileStore;
   photoPicker: PhotoPicker;
+  documents: DocumentStore;
   camera: Camera;
   labelReader: LabelReader;
   network: NetworkMonitor;

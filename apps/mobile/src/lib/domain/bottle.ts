@@ -109,6 +109,7 @@ export const bottleSchema = bottleFieldsSchema
     /** One entry per finished bottle. */
     finishedDates: z.array(fields.calendarDateSchema).optional(),
     photoIds: z.array(fields.idSchema).max(MAX_PHOTO_COUNT),
+    ...fields.importFields,
     source: z.enum(["scan", "manual", "wishlist"]),
     createdAt: fields.timestampSchema,
     updatedAt: fields.timestampSchema,

@@ -44,6 +44,14 @@ export const priceSchema = z.number("Enter a price from 0 to 1,000,000").min(0).
 /** Not checked against the ISO 4217 table, so that a withdrawn currency still loads. */
 export const currencySchema = z.string("Choose a currency").regex(/^[A-Z]{3}$/);
 
+/** The fields of a record that an import created. */
+export const importFields = {
+  /** Removed by the first edit, so that undoing the import keeps an edited record. */
+  importId: idSchema.optional(),
+  /** Identifies the source row, so that importing it again adds nothing. */
+  importRowKey: z.string().optional(),
+};
+
 /** For input only: a stored record stays valid when the phone's clock is set back. */
 export function createVintageInputSchema(currentYear: number) {
   return z.int(`Enter a year from 1800 to ${currentYear}`).min(MIN_VINTAGE).max(currentYear);

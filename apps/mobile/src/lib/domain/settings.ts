@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { currencySchema } from "./field-schemas";
+import { calendarDateSchema, currencySchema, idSchema } from "./field-schemas";
 
 export const APPEARANCES = ["system", "light", "dark"] as const;
 
@@ -9,6 +9,9 @@ export const settingsSchema = z.object({
   analyticsEnabled: z.boolean(),
   appearance: z.enum(APPEARANCES).default("system"),
   shelfView: z.enum(["list", "grid"]).default("list"),
+  lastBackupDate: calendarDateSchema.optional(),
+  /** The import that can be undone. */
+  lastImport: z.object({ id: idSchema, fileName: z.string(), date: calendarDateSchema }).optional(),
   /** Set while signed in, like `email`. */
   userId: z.string().optional(),
   email: z.string().optional(),

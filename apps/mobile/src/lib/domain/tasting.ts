@@ -3,6 +3,7 @@ import {
   calendarDateSchema,
   createPastDateSchema,
   idSchema,
+  importFields,
   noteSchema,
   timestampSchema,
 } from "./field-schemas";
@@ -26,6 +27,7 @@ export type TastingInput = z.infer<typeof tastingFieldsSchema>;
 export const tastingSchema = tastingFieldsSchema.extend({
   id: idSchema,
   bottleId: idSchema,
+  ...importFields,
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
 });

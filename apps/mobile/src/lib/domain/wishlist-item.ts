@@ -2,7 +2,13 @@ import { z } from "zod";
 import { checkKindConsistency, identitySchema } from "./bottle";
 import { getYear } from "./calendar-date";
 import { compareStrings } from "./compare";
-import { createVintageInputSchema, idSchema, noteSchema, timestampSchema } from "./field-schemas";
+import {
+  createVintageInputSchema,
+  idSchema,
+  importFields,
+  noteSchema,
+  timestampSchema,
+} from "./field-schemas";
 
 /** In ascending order. */
 export const PRIORITIES = ["low", "normal", "high"] as const;
@@ -16,7 +22,7 @@ const wishlistFieldsSchema = identitySchema.partial({ type: true }).extend({
 export type WishlistItemInput = z.infer<typeof wishlistFieldsSchema>;
 
 export const wishlistItemSchema = wishlistFieldsSchema
-  .extend({ id: idSchema, createdAt: timestampSchema, updatedAt: timestampSchema })
+  .extend({ id: idSchema, ...importFields, createdAt: timestampSchema, updatedAt: timestampSchema })
   .superRefine(checkKindConsistency);
 
 export type WishlistItem = z.infer<typeof wishlistItemSchema>;

@@ -34,7 +34,10 @@ export function createEntry(id: string, input: BottleInput, source: Bottle["sour
 }
 
 export function changeBottleFields(entry: BottleEntry, changes: Partial<Bottle>): BottleEntry {
-  return { ...entry, bottle: { ...entry.bottle, ...changes, updatedAt: getTimestamp() } };
+  return {
+    ...entry,
+    bottle: { ...entry.bottle, ...changes, importId: undefined, updatedAt: getTimestamp() },
+  };
 }
 
 /** Returns the new bottle's id. */
@@ -65,12 +68,13 @@ export function editBottle(
 ): Promise<void> {
   return writeWithPhotoFiles(collection, bottleId, photos, () =>
     updateEntry(collection, bottleId, (entry) => {
-      const { source, createdAt } = entry.bottle;
+      const { source, createdAt, importRowKey } = entry.bottle;
       const bottle = {
         ...input,
         ...setStatusFields(entry.bottle, input, getToday()),
         id: bottleId,
         source,
+        importRowKey,
         photoIds: [],
         createdAt,
         updatedAt: getTimestamp(),
@@ -104,6 +108,7 @@ export async function increaseQuantity(
     ...tasting,
     id: collection.createId(),
     bottleId: targetId,
+    importId: undefined,
   }));
   await writeWithPhotoFiles(collection, targetId, addedPhotos, () =>
     updateEntry(collection, targetId, (entry) =>

@@ -51,6 +51,7 @@ export async function editTasting(
   const editedTasting = {
     ...createTasting(tasting.id, tasting.bottleId, input),
     createdAt: tasting.createdAt,
+    importRowKey: tasting.importRowKey,
   };
   await updateEntry(collection, tasting.bottleId, (entry) => ({
     ...entry,

@@ -22,7 +22,13 @@ export function saveWishlistItem(
 ): Promise<void> {
   const updatedAt = getTimestamp();
   const { id, createdAt } = editedItem ?? { id: collection.createId(), createdAt: updatedAt };
-  return putWishlistItem(collection, { ...input, id, createdAt, updatedAt });
+  return putWishlistItem(collection, {
+    ...input,
+    id,
+    createdAt,
+    updatedAt,
+    importRowKey: editedItem?.importRowKey,
+  });
 }
 
 export function deleteWishlistItem(collection: Collection, itemId: string): Promise<void> {
