@@ -3,6 +3,7 @@ import { randomUUID } from "expo-crypto";
 import { openSettings } from "expo-linking";
 import { Platform } from "react-native";
 import { deviceCamera } from "@/lib/adapters/device-camera";
+import { deviceDocuments } from "@/lib/adapters/device-documents";
 import { deviceNetwork } from "@/lib/adapters/device-network";
 import { devicePhotoFiles } from "@/lib/adapters/device-photo-files";
 import { devicePhotoPicker } from "@/lib/adapters/device-photo-picker";
@@ -11,6 +12,7 @@ import { deviceShareSheet } from "@/lib/adapters/device-share-sheet";
 import type { Services } from "@/lib/services";
 import { createDevServerConnection } from "./create-dev-server-connection";
 import type { DevOptions } from "./dev-options";
+import { browserDocuments } from "./fakes/browser-documents";
 import { browserShareSheet } from "./fakes/browser-share-sheet";
 import { FakeLabelReader } from "./fakes/fake-label-reader";
 import { FakeNetwork } from "./fakes/fake-network";
@@ -26,13 +28,14 @@ const LABEL_LATENCY_MS = 800;
 
 type PlatformServices = Pick<
   Services,
-  "storage" | "photoFiles" | "sessionStore" | "shareSheet" | "openSystemSettings"
+  "storage" | "photoFiles" | "documents" | "sessionStore" | "shareSheet" | "openSystemSettings"
 >;
 
 async function createBrowserServices({ seed }: DevOptions): Promise<PlatformServices> {
   return {
     storage: createIndexedDbStorage(`dramvine-${seed}`),
     photoFiles: await openIndexedDbPhotoFiles(`dramvine-${seed}-photos`),
+    documents: browserDocuments,
     sessionStore: createIndexedDbSessionStore(`dramvine-${seed}-session`),
     shareSheet: browserShareSheet,
     openSystemSettings: async () => console.info("A phone would open its system settings."),
@@ -44,6 +47,7 @@ function createExpoGoServices({ seed }: DevOptions): PlatformServices {
     // Expo Go ignores the config plugin that raises Android's 6 MB AsyncStorage limit.
     storage: seed === "none" ? AsyncStorage : createFileStorage(`dramvine-${seed}`),
     photoFiles: devicePhotoFiles,
+    documents: deviceDocuments,
     sessionStore: deviceSessionStore,
     shareSheet: deviceShareSheet,
     openSystemSettings: openSettings,

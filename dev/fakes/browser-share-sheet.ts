@@ -1,4 +1,5 @@
 import type { ShareSheet } from "@/lib/services";
+import { outputFileNamesByUri } from "./browser-documents";
 
 /** Text goes to the console and the clipboard. A file becomes a download. */
 export const browserShareSheet: ShareSheet = {
@@ -13,7 +14,7 @@ export const browserShareSheet: ShareSheet = {
   async shareFile(uri, mimeType) {
     const link = document.createElement("a");
     link.href = uri;
-    link.download = `dramvine.${mimeType.split("/")[1]}`;
+    link.download = outputFileNamesByUri.get(uri) ?? `dramvine.${mimeType.split("/")[1]}`;
     link.click();
   },
 };

@@ -6,6 +6,7 @@ import { FakeLabelReader } from "../../../../../dev/fakes/fake-label-reader";
 import { FakeNetwork } from "../../../../../dev/fakes/fake-network";
 import { FakePhotoPicker } from "../../../../../dev/fakes/fake-photo-picker";
 import { FakeServer } from "../../../../../dev/fakes/fake-server";
+import { MemoryDocuments } from "../../../../../dev/fakes/memory-documents";
 import { MemorySessionStore } from "../../../../../dev/fakes/memory-session-store";
 import type { MemoryStorage } from "../../../../../dev/fakes/memory-storage";
 import { RecordingShareSheet } from "../../../../../dev/fakes/recording-share-sheet";
@@ -37,6 +38,7 @@ export async function renderApp({
     storage: services?.storage ?? createTestStorage({ entries, settings, wishlist }),
     photoFiles: createTestPhotoFiles(entries),
     photoPicker: new FakePhotoPicker(),
+    documents: new MemoryDocuments(),
     camera: new FakeCamera(),
     labelReader: new FakeLabelReader(),
     network: new FakeNetwork(),
