@@ -22,7 +22,7 @@ export function InlineMessageState({ illustration, title, message, children }: M
       <AppText variant="bodyLarge" color="onSurfaceVariant" style={styles.message}>
         {message}
       </AppText>
-      <View style={styles.actions}>{children}</View>
+      {children && <View style={styles.actions}>{children}</View>}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import Constants from "expo-constants";
 import { StyleSheet } from "react-native";
 import { AppText } from "@/components/AppText";
 import { ScreenScroll } from "@/components/ScreenScroll";
+import { CollectionSettings } from "@/components/settings/CollectionSettings";
 import { DisplaySettings } from "@/components/settings/DisplaySettings";
 import { PhotoBackupCard } from "@/components/settings/PhotoBackupCard";
 import { PrivacySettings } from "@/components/settings/PrivacySettings";
@@ -19,6 +20,7 @@ export default function SettingsScreen() {
         <PhotoBackupCard />
         {accountState.status === "signed-in" && <RecoveryRow context={accountState.context} />}
         <DisplaySettings />
+        <CollectionSettings />
         <PrivacySettings />
         <AppText variant="bodySmall" color="onSurfaceVariant" style={styles.version}>
           Dramvine {Constants.expoConfig?.version}

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 import { useCollectionState } from "@/contexts/collection-context";
 import { SCREEN_MARGIN } from "@/lib/theme/metrics";
@@ -32,6 +33,11 @@ export function EmptyShelf({ onAdd }: { onAdd: () => void }) {
       message="Snap a label or type a name. Wine and whiskey live here side by side."
     >
       <AppButton icon="plus" label="Add your first bottle" onPress={onAdd} />
+      <AppButton
+        mode="text"
+        label="Import a spreadsheet"
+        onPress={() => router.navigate("/import")}
+      />
     </MessageState>
   );
 }

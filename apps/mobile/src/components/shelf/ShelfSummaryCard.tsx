@@ -6,35 +6,10 @@ import { BOTTLE_KINDS, BOTTLE_STATUSES } from "@/lib/domain/bottle-types";
 import { formatTotal } from "@/lib/domain/money";
 import { summarizeShelf } from "@/lib/domain/shelf-summary";
 import { formatInteger } from "@/lib/domain/text";
-import type { ColorName } from "@/lib/theme/colors";
 import { spacing } from "@/lib/theme/metrics";
 import { AppText } from "../AppText";
 import { Card } from "../Card";
-
-interface FigureProps {
-  label: string;
-  labelColor: ColorName;
-  value: string;
-  isEndAligned?: boolean;
-}
-
-function Figure({ label, labelColor, value, isEndAligned }: FigureProps) {
-  return (
-    <View
-      accessible
-      role="group"
-      aria-label={`${label}: ${value}`}
-      style={[styles.figure, isEndAligned && styles.endAligned]}
-    >
-      <AppText variant="labelSmall" color={labelColor}>
-        {label}
-      </AppText>
-      <AppText variant={value.length > 9 ? "titleLarge" : "headlineMedium"} style={styles.value}>
-        {value}
-      </AppText>
-    </View>
-  );
-}
+import { Figure } from "../Figure";
 
 export function ShelfSummaryCard({ entries }: { entries: readonly BottleEntry[] }) {
   const colors = useColors();
@@ -94,9 +69,6 @@ export function ShelfSummaryCard({ entries }: { entries: readonly BottleEntry[] 
 
 const styles = StyleSheet.create({
   figures: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.md },
-  figure: { flexGrow: 1, maxWidth: "100%" },
-  endAligned: { alignItems: "flex-end" },
-  value: { lineHeight: 34 },
   otherTotals: { marginTop: -spacing.sm, textAlign: "right" },
   bar: { flexDirection: "row", gap: 2, height: 6, borderRadius: 3, overflow: "hidden" },
   barSegment: { minWidth: 4 },

@@ -86,12 +86,32 @@ export class Collection {
 
   /** One atomic write. Nothing is written when `update` returns its argument. */
   updateShard(shardKey: string, update: (shard: Shard) => Shard): Promise<void> {
+    return this.updateShards([shardKey], update);
+  }
+
+  /** One write per shard, and one state change for all that were written, even when a later one fails. */
+  updateShards(
+    shardKeys: string[],
+    update: (shard: Shard, shardKey: string) => Shard,
+    onProgress?: (fraction: number) => void,
+  ): Promise<void> {
     return this.runUpdate(async ({ shardsByKey }) => {
-      const previousShard = shardsByKey[shardKey] ?? EMPTY_SHARD;
-      const shard = update(previousShard);
-      if (shard === previousShard) return;
-      await this.storage.write(shardKey, shard);
-      this.store.setState({ shardsByKey: { ...shardsByKey, [shardKey]: shard } });
+      const writtenShardsByKey: Record<string, Shard> = {};
+      const yieldIfSliceElapsed = createTimeSlicer();
+      try {
+        for (const [index, shardKey] of shardKeys.entries()) {
+          await yieldIfSliceElapsed();
+          const previousShard = shardsByKey[shardKey] ?? EMPTY_SHARD;
+          const shard = update(previousShard, shardKey);
+          if (shard === previousShard) continue;
+          await this.storage.write(shardKey, shard);
+          writtenShardsByKey[shardKey] = shard;
+          onProgress?.((index + 1) / shardKeys.length);
+        }
+      } finally {
+        if (Object.keys(writtenShardsByKey).length > 0)
+          this.store.setState({ shardsByKey: { ...shardsByKey, ...writtenShardsByKey } });
+      }
     });
   }
 
