@@ -1,7 +1,7 @@
 const expoPreset = require("jest-expo/jest-preset");
 
 /** Published only as ES modules, so Babel must transform them. */
-const ESM_PACKAGES = ["color"];
+const ESM_PACKAGES = ["color", "@exodus/bytes"];
 
 // A zone west of UTC exposes a calendar date that is handled as a UTC instant.
 process.env.TZ = "America/Los_Angeles";
@@ -19,6 +19,7 @@ module.exports = {
       testEnvironment: "node",
       testMatch: ["<rootDir>/src/__tests__/{lib,dev}/**/*.test.ts"],
       transform: expoPreset.transform,
+      transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join("|")})/)`],
       moduleNameMapper,
       restoreMocks: true,
     },
