@@ -20,3 +20,6 @@ console.error = (...parts: unknown[]) => {
   if (!String(parts[0]).includes("Some of the callbacks in the gesture are worklets"))
     logError(...parts);
 };
+
+// @exodus/bytes takes Node's Buffer, which a phone lacks, to mean that TextDecoder is Node's too.
+globalThis.TextDecoder = jest.requireActual("node:util").TextDecoder;
