@@ -1,13 +1,28 @@
+import { randomUUID } from "expo-crypto";
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { Platform } from "react-native";
 import type { DocumentStore } from "../services";
+
+/** The Android picker copies on the main thread, where a large backup would freeze the app. */
+const USE_PICKER_COPY = Platform.OS !== "android";
+
+/** A content URI may not be seekable, so it is read from a copy. */
+async function copyToCache(uri: string): Promise<File> {
+  const copy = new File(Paths.cache, `picked-${randomUUID()}`);
+  await new File(uri).copy(copy);
+  return copy;
+}
 
 export const deviceDocuments: DocumentStore = {
   async pickDocument() {
     // Apps label CSV and ZIP files with many types, so the content decides instead of a filter.
-    const { assets } = await getDocumentAsync({ type: "*/*", copyToCacheDirectory: true });
+    const { assets } = await getDocumentAsync({
+      type: "*/*",
+      copyToCacheDirectory: USE_PICKER_COPY,
+    });
     if (!assets?.[0]) return undefined;
-    const file = new File(assets[0].uri);
+    const file = USE_PICKER_COPY ? new File(assets[0].uri) : await copyToCache(assets[0].uri);
     const handle = file.open(FileMode.ReadOnly);
     return {
       name: assets[0].name,
