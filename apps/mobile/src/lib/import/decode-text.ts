@@ -3,8 +3,10 @@ import { detect } from "chardet";
 import { createTimeSlicer } from "../time-slice";
 import { ImportRefusal } from "./import-types";
 
-const SAMPLE_BYTE_COUNT = 24_000;
-const BLOCK_BYTE_COUNT = 1_000;
+const SAMPLE_BYTE_COUNT = 8_000;
+const BLOCK_BYTE_COUNT = 500;
+/** The most bytes that three UTF-8 characters and a byte order mark can have. */
+const FEW_NON_ASCII_BYTE_COUNT = 15;
 const MAX_ASCII_BYTE = 0x7f;
 
 function isAscii(block: Uint8Array): boolean {
@@ -19,7 +21,6 @@ function isAscii(block: Uint8Array): boolean {
  * with non-ASCII bytes, wherever they are, since only those tell encodings apart.
  */
 async function takeSample(bytes: Uint8Array): Promise<Uint8Array> {
-  if (bytes.length <= SAMPLE_BYTE_COUNT) return bytes;
   const yieldIfSliceElapsed = createTimeSlicer();
   const sample: number[] = [];
   let start = 0;
@@ -32,7 +33,10 @@ async function takeSample(bytes: Uint8Array): Promise<Uint8Array> {
     start = end;
     await yieldIfSliceElapsed();
   }
-  return Uint8Array.from(sample);
+  // chardet is sure of UTF-8 from four non-ASCII characters on. With fewer it prefers Latin-1 for English.
+  const nonAsciiByteCount = sample.filter((byte) => byte > MAX_ASCII_BYTE).length;
+  const isSparse = nonAsciiByteCount <= FEW_NON_ASCII_BYTE_COUNT;
+  return Uint8Array.from(isSparse ? sample.concat(sample, sample, sample) : sample);
 }
 
 export async function decodeText(bytes: Uint8Array): Promise<string> {

@@ -12,11 +12,12 @@ const UNIT_SUFFIX = new RegExp(
 
 /** The column name without case, accents, spacing, punctuation or unit. */
 export function getHeaderKey(header: string): string {
-  return getPhraseKey(header.replace(UNIT_SUFFIX, ""));
+  return getPhraseKey(header.normalize("NFKC").replace(UNIT_SUFFIX, ""));
 }
 
 /** "cl" for "Format_cl" and "USD" for "Price (USD)". Empty when `header` has no unit. */
 export function getHeaderUnit(header: string): string {
-  const suffix = UNIT_SUFFIX.exec(header)?.[0] ?? /[$€£¥]/.exec(header)?.[0] ?? "";
+  const suffix =
+    UNIT_SUFFIX.exec(header.normalize("NFKC"))?.[0] ?? /[$€£¥]/.exec(header)?.[0] ?? "";
   return suffix.replace(/\bin\s|[\s_()[\]]/gi, "");
 }

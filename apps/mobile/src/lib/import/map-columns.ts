@@ -20,10 +20,18 @@ export function mapColumns(
     exampleValue: rows.find(({ cells }) => cells[index]?.trim())?.cells[index]?.trim() ?? "",
     field: fields[index],
   }));
+  // Columns that the user assigned come first. The others follow the format's order, not the file's.
+  const assignedColumns = fields
+    .flatMap((field, index) => {
+      if (!field) return [];
+      const knownKeys = format.headerKeysByField[field]?.split(" ") ?? [];
+      return { index, field, rank: knownKeys.indexOf(getHeaderKey(headers[index] ?? "")) };
+    })
+    .sort((left, right) => left.rank - right.rank);
   const mapping = {
     format,
     headers,
-    assignedColumns: fields.flatMap((field, index) => (field ? { index, field } : [])),
+    assignedColumns,
     columnIndexesByKey: new Map(headers.map((header, index) => [getHeaderKey(header), index])),
   };
   return { mapping, columns };

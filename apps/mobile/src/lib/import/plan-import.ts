@@ -47,6 +47,8 @@ export async function planImport(
   const { mapping, columns } = mapColumns(sheet, choices);
   const { format } = mapping;
   const rules = await findFileRules(sheet, mapping, context, choices.dateOrder);
+  // A row that waits for the date order is still parsed, because its key is the same for both.
+  const parsingRules = { ...rules, dateOrder: rules.dateOrder ?? "day-first" };
   const stored = await indexStoredRecords(context);
   const builder = new PlanBuilder(context.today);
   const numberKey = createOccurrenceCounter();
@@ -56,9 +58,7 @@ export async function planImport(
     await advanceStep();
     const row = new ImportRow(sheetRow, mapping);
     const skipReason = describeNonRecordRow(sheetRow, sheet.headers, row);
-    // Rows that wait for the date order are still parsed, so that keys do not depend on the answer.
-    const dateOrder = rules.dateOrder ?? "day-first";
-    const draft = skipReason ? { skipReason } : readDraft(row, { ...rules, dateOrder }, numberKey);
+    const draft = skipReason ? { skipReason } : readDraft(row, parsingRules, numberKey);
     if ("skipReason" in draft) {
       builder.skipRow(row, draft.skipReason);
       continue;

@@ -66,10 +66,19 @@ function readAbv(row: ImportRow, rules: FileRules): number | undefined {
 
 export function readDetails(row: ImportRow, role: RowRole, rules: FileRules): RowDetails {
   const { shape } = bottleSchema;
+  const { status, quantity } = readHolding(row, role, rules);
+  const { sizeMl, pricePaid, currency, purchaseDate } = readPurchase(row, rules);
+  const { drinkWindowStartYear, drinkWindowEndYear } = readDrinkWindow(row);
+  // Without spreads, which make an interpreter add the remaining properties one at a time.
   return {
-    ...readHolding(row, role, rules),
-    ...readPurchase(row, rules),
-    ...readDrinkWindow(row),
+    status,
+    quantity,
+    sizeMl,
+    pricePaid,
+    currency,
+    purchaseDate,
+    drinkWindowStartYear,
+    drinkWindowEndYear,
     storageLocation: readShortText(row, "storageLocation", ", "),
     grapeVarieties: readShortText(row, "grapeVarieties"),
     batchCode: readShortText(row, "batchCode"),

@@ -6,6 +6,7 @@ import { readDetails, type RowDetails } from "./read-details";
 import { readIdentity, removeProducerPrefix, type RowIdentity } from "./read-identity";
 import { readTasting, type RowTasting } from "./read-tasting";
 import { createKey, getDateKeyPart } from "./row-keys";
+import { parseYear } from "./values/years";
 
 /** A row with its values parsed. Its kind and type may still need an answer. */
 export interface Draft {
@@ -19,7 +20,8 @@ export interface Draft {
 }
 
 export function getRowTitle(row: ImportRow): string {
-  const vintage = /^(?:18|19|20)\d\d$/.exec(row.getText("vintage") ?? "")?.[0];
+  const year = parseYear(row.getText("vintage") ?? "");
+  const vintage = typeof year === "number" ? year : undefined;
   const producer = row.getText("producer") ?? "";
   const name = removeProducerPrefix(row.getText("name") ?? "", producer);
   return joinDefined([producer, name, vintage], " ") || "No name";

@@ -1,6 +1,7 @@
 import type { Identity } from "../domain/bottle";
 import { getYear } from "../domain/calendar-date";
 import { yearSchema } from "../domain/field-schemas";
+import { normalizeText } from "../domain/text";
 import type { FileRules } from "./file-rules";
 import { CellProblem, type ImportRow } from "./import-row";
 import { readShortText } from "./read-text";
@@ -11,7 +12,9 @@ export type RowIdentity = Pick<Identity, "producer" | "name" | "vintage" | "regi
 const IN_THE_FUTURE = new CellProblem("is in the future");
 
 export function removeProducerPrefix(name: string, producer: string): string {
-  const isPrefix = `${name} `.toLowerCase().startsWith(`${producer} `.toLowerCase());
+  const endsAtWordBoundary = name.charAt(producer.length).trim() === "";
+  const isPrefix =
+    endsAtWordBoundary && normalizeText(name.slice(0, producer.length)) === normalizeText(producer);
   return isPrefix ? name.slice(producer.length).trim() : name;
 }
 

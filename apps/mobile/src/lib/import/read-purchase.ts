@@ -36,6 +36,15 @@ export function readPurchase(row: ImportRow, rules: FileRules): Purchase {
     const likelyCurrency = columnCurrency ?? parseCurrency(getHeaderUnit(header), currency);
     const price = parsePrice(text, likelyCurrency ?? currency, rules.decimalSeparator);
     if (price instanceof CellProblem) return price;
+    if (price.isGroupingAssumed) {
+      row.moveToNotes(
+        "pricePaid",
+        `could be thousands or decimals, and was read as ${price.amount}`,
+      );
+    }
+    if (columnCurrency && price.currency !== columnCurrency) {
+      row.moveToNotes("currency", `doesn’t match the price, which was read as ${price.currency}`);
+    }
     currency = price.currency;
     return price.amount;
   });

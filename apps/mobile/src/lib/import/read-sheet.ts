@@ -26,5 +26,5 @@ export async function readSheet(file: SheetFile): Promise<Sheet> {
   const text = await decodeText(bytes);
   const textMessage = describeNonTabularText(text);
   if (textMessage) throw new ImportRefusal(textMessage);
-  return parseSheet(text);
+  return parseSheet(text.trimEnd());
 }

@@ -1,4 +1,5 @@
 import { codes } from "currency-codes";
+import { isAmbiguousNumber } from "../../domain/parse-number";
 import { CellProblem, UNREADABLE } from "../import-row";
 import { parseNumber, splitAmount, type DecimalSeparator } from "./numbers";
 
@@ -42,10 +43,13 @@ export function parsePrice(
   text: string,
   columnCurrency: string,
   separator: DecimalSeparator,
-): { amount: number; currency: string } | CellProblem {
+): { amount: number; currency: string; isGroupingAssumed: boolean } | CellProblem {
   const parts = splitAmount(text);
   const currency = parts?.unit ? parseCurrency(parts.unit, columnCurrency) : columnCurrency;
   if (!parts || !currency) return UNREADABLE;
-  const amount = parseNumber(parts.numberText, separator);
-  return amount instanceof CellProblem ? amount : { amount, currency };
+  // Prices rarely have three decimals.
+  const isGroupingAssumed = separator === undefined && isAmbiguousNumber(parts.numberText);
+  const numberText = isGroupingAssumed ? parts.numberText.replace(/[.,]/, "") : parts.numberText;
+  const amount = parseNumber(numberText, separator);
+  return amount instanceof CellProblem ? amount : { amount, currency, isGroupingAssumed };
 }
