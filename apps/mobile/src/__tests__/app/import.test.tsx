@@ -85,7 +85,7 @@ it("stores each row once when a partly failed import is repeated", async () => {
 });
 
 it("applies one answer to every row without a type", async () => {
-  const app = await renderPreview("Producer,Vintage\nCasa Ribera,2019\nMas Soleil,2020\n");
+  const app = await renderPreview("Winery,Vintage\nBodega Alta,2019\nDomaine Soleil,2020\n");
 
   await pressButton(/: Choose$/);
   await chooseOption("Rosé");

@@ -23,7 +23,7 @@ export async function readSheet(file: SheetFile): Promise<Sheet> {
   const binaryMessage = describeBinaryFile(bytes);
   if (binaryMessage) throw new ImportRefusal(binaryMessage);
 
-  const text = await decodeText(bytes);
+  const text = decodeText(bytes);
   const textMessage = describeNonTabularText(text);
   if (textMessage) throw new ImportRefusal(textMessage);
   return parseSheet(text.trimEnd());
