@@ -155,3 +155,21 @@ describe("sorts", () => {
     expect(listShelfProducers()).toEqual(expectedProducers);
   });
 });
+
+it("re-renders no other row when one bottle changes", async () => {
+  const [changedEntry, otherEntry] = [
+    buildEntryFixture(),
+    buildEntryFixture({ kind: "whiskey", photoCount: 1 }),
+  ];
+  const app = await renderApp({ entries: [changedEntry, otherEntry] });
+  await pressButton(/^Casa Ribera/);
+  // Every render of the other row resolves its photo.
+  const resolveUri = jest.spyOn(app.photoFiles, "resolveUri");
+
+  await chooseOption("Open");
+
+  expect(await app.readStoredEntries()).toContainEqual(
+    expect.objectContaining({ bottle: expect.objectContaining({ status: "open" }) }),
+  );
+  expect(resolveUri).not.toHaveBeenCalled();
+});
