@@ -12,12 +12,26 @@ describe("format version 1", () => {
   }
 
   it("loads every field of the bottles, tastings and photos", async () => {
-    expect(selectEntries(await loadVersion1State())).toMatchObject(
+    expect(selectEntries(await loadVersion1State())).toEqual(
       version1Values["collection/3f"].data.entries,
     );
   });
 
   it("loads the settings", async () => {
-    expect((await loadVersion1State()).settings).toMatchObject(version1Values.settings.data);
+    expect((await loadVersion1State()).settings).toEqual(version1Values.settings.data);
+  });
+
+  it("loads the pending remote deletes", async () => {
+    expect((await loadVersion1State()).shardsByKey["collection/3f"]?.remoteDeletes).toEqual(
+      version1Values["collection/3f"].data.remoteDeletes,
+    );
+  });
+
+  it("loads the wishlist", async () => {
+    expect((await loadVersion1State()).wishlist).toEqual(version1Values.wishlist.data);
+  });
+
+  it("reports no key as unreadable", async () => {
+    expect((await loadVersion1State()).unreadableKeys.size).toBe(0);
   });
 });
