@@ -1,7 +1,9 @@
 import { Camera as ExpoCamera, CameraView } from "expo-camera";
 import { useImperativeHandle, useRef } from "react";
 import { StyleSheet } from "react-native";
+import { logHandledError } from "../log";
 import type { Camera, CameraPreviewProps } from "../services";
+import { devicePhotoFiles } from "./device-photo-files";
 import { resizeImage } from "./resize-image";
 
 function DeviceCameraPreview({ ref, isTorchOn, onReady, onError }: CameraPreviewProps) {
@@ -10,7 +12,10 @@ function DeviceCameraPreview({ ref, isTorchOn, onReady, onError }: CameraPreview
     async takePhoto() {
       const picture = await cameraViewRef.current?.takePictureAsync({ quality: 0.9 });
       if (!picture) throw new Error("takePhoto() requires a mounted camera preview");
-      return resizeImage(picture.uri);
+      // The camera writes a full-size file to the cache and never deletes it.
+      return resizeImage(picture.uri).finally(() =>
+        devicePhotoFiles.deleteTemporaryFile(picture.uri).catch(logHandledError),
+      );
     },
   }));
   return (
