@@ -1,5 +1,5 @@
 import Fuse from "fuse.js";
-import { getQueryWords, getSearchText, splitWords, type SearchableRecord } from "./search";
+import { getQueryWords, listSearchTexts, splitWords, type SearchableRecord } from "./search";
 
 const MIN_CORRECTABLE_WORD_LENGTH = 4;
 const MAX_CORRECTABLE_WORD_LENGTH = 32;
@@ -8,14 +8,23 @@ const MAX_CORRECTION_COUNT = 5;
 /** About one wrong letter in three. */
 const FUSE_THRESHOLD = 0.34;
 
+/** Each letter that `candidate` lacks costs an error, so this rejects nothing that Fuse would accept. */
+function hasEnoughLetters(candidate: string, letters: string[]): boolean {
+  const missingLetters = letters.filter((letter) => !candidate.includes(letter));
+  return missingLetters.length / letters.length <= FUSE_THRESHOLD;
+}
+
 /** The closest spellings. Fuse runs over the distinct words, which are far fewer than the records. */
-function findCorrections(word: string, searchTexts: string[]): string[] {
+function findCorrections(word: string, searchTexts: readonly string[]): string[] {
   if (word.length < MIN_CORRECTABLE_WORD_LENGTH || word.length > MAX_CORRECTABLE_WORD_LENGTH)
     return [];
   const distinctTokens = new Set(searchTexts.join(" ").split(" "));
   const vocabulary = new Set(splitWords([...distinctTokens].join(" ")));
+  const letters = word.split("");
   const candidates = [...vocabulary].filter(
-    (candidate) => Math.abs(candidate.length - word.length) <= MAX_LENGTH_DIFFERENCE,
+    (candidate) =>
+      Math.abs(candidate.length - word.length) <= MAX_LENGTH_DIFFERENCE &&
+      hasEnoughLetters(candidate, letters),
   );
   const results = new Fuse(candidates, {
     threshold: FUSE_THRESHOLD,
@@ -32,16 +41,16 @@ export function findCloseMatches<Item>(
   query: string,
   getRecord: (item: Item) => SearchableRecord,
 ): readonly Item[] {
-  const searchTexts = items.map((item) => getSearchText(getRecord(item)));
+  const searchTexts = listSearchTexts(items, getRecord);
   let matches = items;
   for (const word of getQueryWords(query)) {
     if (matches.length === 0) break;
     const isKnownWord = searchTexts.some((text) => text.includes(word));
     const spellings = isKnownWord ? [word] : findCorrections(word, searchTexts);
-    matches = matches.filter((item) => {
-      const text = getSearchText(getRecord(item));
-      return spellings.some((spelling) => text.includes(spelling));
-    });
+    const matchTexts = listSearchTexts(matches, getRecord);
+    matches = matches.filter((_, index) =>
+      spellings.some((spelling) => matchTexts[index]?.includes(spelling)),
+    );
   }
   return matches;
 }

@@ -11,7 +11,7 @@ function normalizeSearchText(text: string): string {
   return normalizeText(text).replaceAll("whisky", "whiskey");
 }
 
-export const getSearchText = memoizeByReference((record: SearchableRecord) =>
+const getSearchText = memoizeByReference((record: SearchableRecord) =>
   normalizeSearchText(
     [
       record.producer,
@@ -35,6 +35,19 @@ export function getQueryWords(query: string): string[] {
   return splitWords(normalizeSearchText(query));
 }
 
+const searchTextsByList = new WeakMap<readonly unknown[], readonly string[]>();
+
+/** Cached per immutable list, so that a keystroke scans one array of strings. An item has one record. */
+export function listSearchTexts<Item>(
+  items: readonly Item[],
+  getRecord: (item: Item) => SearchableRecord,
+): readonly string[] {
+  const searchTexts =
+    searchTextsByList.get(items) ?? items.map((item) => getSearchText(getRecord(item)));
+  searchTextsByList.set(items, searchTexts);
+  return searchTexts;
+}
+
 /** The items whose record contains every word of `query`, in their original order. */
 export function searchItems<Item>(
   items: readonly Item[],
@@ -43,7 +56,8 @@ export function searchItems<Item>(
 ): readonly Item[] {
   let matches = items;
   for (const word of getQueryWords(query)) {
-    matches = matches.filter((item) => getSearchText(getRecord(item)).includes(word));
+    const searchTexts = listSearchTexts(matches, getRecord);
+    matches = matches.filter((_, index) => searchTexts[index]?.includes(word));
   }
   return matches;
 }
