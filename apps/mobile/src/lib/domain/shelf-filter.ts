@@ -26,6 +26,7 @@ export function filterEntries(
   entries: readonly BottleEntry[],
   { kind, status, storageLocation }: ShelfFilter,
 ): readonly BottleEntry[] {
+  if (!kind && !status && !storageLocation) return entries;
   const matches = entries.filter(
     ({ bottle }) =>
       (!kind || bottle.kind === kind) && (!status || countInStatus(bottle, status) > 0),

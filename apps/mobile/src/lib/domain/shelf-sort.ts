@@ -1,5 +1,5 @@
 import type { BottleEntry } from "./bottle-entry";
-import { compareByLocale, compareStrings } from "./compare";
+import { compareByLocale } from "./compare";
 import { groupBy } from "./group-by";
 import { compareCurrencies } from "./money";
 import { getAverageRating } from "./ratings";
@@ -9,46 +9,54 @@ export type ShelfSort = "recent" | "producer" | "vintage" | "rating" | "price";
 type Entries = readonly BottleEntry[];
 
 /**
- * A stable sort that compares each distinct key once instead of once per bottle, because a
- * locale comparison is a native call on a phone. Entries without a key come last.
+ * A stable sort that orders each distinct key once instead of once per bottle, because a
+ * comparator call is slow without a JIT. Entries without a key come last.
  */
 function sortByKey<Key>(
   entries: Entries,
   getKey: (entry: BottleEntry) => Key | undefined,
-  compareKeys: (left: Key, right: Key) => number,
+  sortKeys: (keys: Key[]) => Iterable<Key>,
 ): Entries {
   const groupsByKey = groupBy(entries, getKey);
-  const sortedKeys = [...groupsByKey.keys()].filter((key) => key !== undefined).sort(compareKeys);
-  return [...sortedKeys, undefined].flatMap((key) => groupsByKey.get(key) ?? []);
+  const sortedKeys = sortKeys([...groupsByKey.keys()].filter((key) => key !== undefined));
+  const sortedEntries: BottleEntry[] = [];
+  for (const key of [...sortedKeys, undefined]) {
+    groupsByKey.get(key)?.forEach((entry) => sortedEntries.push(entry));
+  }
+  return sortedEntries;
 }
 
-function compareDescending(left: number, right: number): number {
-  return right - left;
+/** A typed array sorts numerically without a comparator. */
+function sortDescending(numbers: number[]): Iterable<number> {
+  return new Float64Array(numbers).sort().reverse();
 }
 
 /** Ties keep the order of recently added. */
 export function sortEntries(entries: Entries, sort: ShelfSort, defaultCurrency: string): Entries {
-  const recentEntries = [...entries].sort((left, right) =>
-    compareStrings(right.bottle.createdAt, left.bottle.createdAt),
+  const recentEntries = sortByKey(
+    entries,
+    ({ bottle }) => bottle.createdAt,
+    (timestamps) => timestamps.sort().reverse(),
   );
   switch (sort) {
     case "recent":
       return recentEntries;
     case "producer":
-      return sortByKey(recentEntries, ({ bottle }) => bottle.producer, compareByLocale);
-    case "vintage":
-      return sortByKey(recentEntries, ({ bottle }) => bottle.vintage, compareDescending);
-    case "rating":
       return sortByKey(
         recentEntries,
-        ({ tastings }) => getAverageRating(tastings),
-        compareDescending,
+        ({ bottle }) => bottle.producer,
+        (producers) => producers.sort(compareByLocale),
       );
+    case "vintage":
+      return sortByKey(recentEntries, ({ bottle }) => bottle.vintage, sortDescending);
+    case "rating":
+      return sortByKey(recentEntries, ({ tastings }) => getAverageRating(tastings), sortDescending);
     case "price":
       return sortByKey(
-        sortByKey(recentEntries, ({ bottle }) => bottle.pricePaid, compareDescending),
+        sortByKey(recentEntries, ({ bottle }) => bottle.pricePaid, sortDescending),
         ({ bottle }) => (bottle.pricePaid === undefined ? undefined : bottle.currency),
-        (left, right) => compareCurrencies(left, right, defaultCurrency),
+        (currencies) =>
+          currencies.sort((left, right) => compareCurrencies(left, right, defaultCurrency)),
       );
   }
 }

@@ -19,10 +19,12 @@ export interface ExportSource {
 /** Without it Excel reads the file in the system's legacy encoding. */
 const BYTE_ORDER_MARK = "\ufeff";
 const NEWLINE = "\r\n";
+/** Rows per `Papa.unparse` call: enough to amortize its setup, few enough for a time slice. */
+const BATCH_ROW_COUNT = 50;
 
 /** Excel splits at semicolons in some locales, which could start a new cell with a formula. */
 function needsQuotes(value: unknown): boolean {
-  return typeof value === "string" && /[;\t]/.test(value);
+  return typeof value === "string" && (value.includes(";") || value.includes("\t"));
 }
 
 async function formatTable<Row>(
@@ -31,9 +33,11 @@ async function formatTable<Row>(
 ): Promise<string> {
   const yieldIfSliceElapsed = createTimeSlicer();
   const lines = [Papa.unparse([columns.map((column) => column.header)])];
-  for (const row of rows) {
-    const values = columns.map((column) => column.getValue(row));
-    lines.push(Papa.unparse([values], { quotes: needsQuotes }));
+  for (let startIndex = 0; startIndex < rows.length; startIndex += BATCH_ROW_COUNT) {
+    const batch = rows
+      .slice(startIndex, startIndex + BATCH_ROW_COUNT)
+      .map((row) => columns.map((column) => column.getValue(row)));
+    lines.push(Papa.unparse(batch, { quotes: needsQuotes, newline: NEWLINE }));
     await yieldIfSliceElapsed();
   }
   return BYTE_ORDER_MARK + lines.join(NEWLINE) + NEWLINE;

@@ -1,11 +1,12 @@
 import type { BottleEntry } from "../domain/bottle-entry";
 import { memoizeByReference } from "../domain/memoize";
 import type { CollectionState } from "./collection";
-import { findEntry, getShardKey } from "./shard";
+import { EMPTY_SHARD, findEntry, getShardKey } from "./shard";
 
 const listEntries = memoizeByReference(
   (shardsByKey: CollectionState["shardsByKey"]): readonly BottleEntry[] =>
-    Object.values(shardsByKey).flatMap((shard) => shard.entries),
+    // This runs after every edit, and `concat` copies in bulk where `flatMap` copies by element.
+    EMPTY_SHARD.entries.concat(...Object.values(shardsByKey).map((shard) => shard.entries)),
 );
 
 /** Every bottle, in no particular order. The array is the same until a shard changes. */
