@@ -1,6 +1,6 @@
 import type { BottleEntry } from "./bottle-entry";
 import type { BottleKind, BottleStatus } from "./bottle-types";
-import { sumPricesByCurrency, type Money } from "./money";
+import { MoneyTotals, type Money } from "./money";
 import { countInStatus, countOnHand } from "./status";
 
 export interface ShelfSummary {
@@ -16,15 +16,14 @@ export function summarizeShelf(
 ): ShelfSummary {
   const countByKind = { wine: 0, whiskey: 0 };
   const countByStatus = { sealed: 0, open: 0, empty: 0 };
+  const totalsPaid = new MoneyTotals();
   for (const { bottle } of entries) {
     countByKind[bottle.kind] += countOnHand(bottle);
     countByStatus.sealed += countInStatus(bottle, "sealed");
     countByStatus.open += countInStatus(bottle, "open");
     countByStatus.empty += countInStatus(bottle, "empty");
+    if (bottle.pricePaid !== undefined)
+      totalsPaid.add(bottle.currency, bottle.pricePaid * bottle.quantity);
   }
-  const totalsPaid = sumPricesByCurrency(entries, defaultCurrency).map(({ currency, amount }) => ({
-    currency,
-    amount,
-  }));
-  return { countByKind, countByStatus, totalsPaid };
+  return { countByKind, countByStatus, totalsPaid: totalsPaid.getTotals(defaultCurrency) };
 }

@@ -2,7 +2,7 @@ import type { BottleEntry } from "../bottle-entry";
 import type { BottleType } from "../bottle-types";
 import { groupBy } from "../group-by";
 import { groupByText } from "../group-by-text";
-import { sumPricesByCurrency } from "../money";
+import { compareCurrencies, sumAmounts } from "../money";
 import { capitalizeText } from "../text";
 import { filterOnHand, sortByValue, type InsightGroup } from "./insight-group";
 
@@ -46,12 +46,20 @@ export function sumValueOnHand(
   entries: readonly BottleEntry[],
   defaultCurrency: string,
 ): InsightGroup[] {
-  return sumPricesByCurrency(filterOnHand(entries), defaultCurrency).map((total) => ({
-    key: total.currency,
-    label: `On hand in ${total.currency}`,
-    value: total.amount,
-    entries: total.entries,
-  }));
+  const pricedEntries = filterOnHand(entries).filter(
+    ({ bottle }) => bottle.pricePaid !== undefined,
+  );
+  return [...groupBy(pricedEntries, ({ bottle }) => bottle.currency)]
+    .map(([currency, members]) => ({
+      key: currency,
+      label: `On hand in ${currency}`,
+      value: sumAmounts(
+        currency,
+        members.map(({ bottle }) => (bottle.pricePaid ?? 0) * bottle.quantity),
+      ),
+      entries: members,
+    }))
+    .sort((left, right) => compareCurrencies(left.key, right.key, defaultCurrency));
 }
 
 export function countUnpricedOnHand(entries: readonly BottleEntry[]): number {
