@@ -35,8 +35,8 @@ function sortDescending(numbers: number[]): Iterable<number> {
 export function sortEntries(entries: Entries, sort: ShelfSort, defaultCurrency: string): Entries {
   const recentEntries = sortByKey(
     entries,
-    ({ bottle }) => bottle.createdAt,
-    (timestamps) => timestamps.sort().reverse(),
+    ({ bottle }) => Date.parse(bottle.createdAt),
+    sortDescending,
   );
   switch (sort) {
     case "recent":
