@@ -2,6 +2,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "r
 import { useColors } from "@/hooks/use-colors";
 import type { ColorName } from "@/lib/theme/colors";
 import { radii, spacing, TOUCH_TARGET } from "@/lib/theme/metrics";
+import { MODERATE_FONT_SCALE_LIMIT } from "@/lib/theme/typography";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
@@ -54,6 +55,7 @@ export function AppButton({
       <AppText
         variant={isCompact ? "labelLarge" : "titleSmall"}
         color={labelColor}
+        maxFontSizeMultiplier={MODERATE_FONT_SCALE_LIMIT}
         style={styles.label}
       >
         {label}

@@ -1,7 +1,7 @@
 import { StyleSheet, Text, type TextProps } from "react-native";
 import { useColors } from "@/hooks/use-colors";
 import type { ColorName } from "@/lib/theme/colors";
-import { fonts } from "@/lib/theme/typography";
+import { fonts, fontFamilies, MODERATE_FONT_SCALE_LIMIT } from "@/lib/theme/typography";
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof fonts;
@@ -16,8 +16,10 @@ export function AppText({
   ...props
 }: AppTextProps) {
   const colors = useColors();
+  const isHeading = fonts[variant].fontFamily === fontFamilies.serif;
   return (
     <Text
+      maxFontSizeMultiplier={isHeading ? MODERATE_FONT_SCALE_LIMIT : undefined}
       {...props}
       style={[
         fonts[variant],

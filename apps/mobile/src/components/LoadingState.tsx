@@ -9,7 +9,7 @@ export function LoadingState({ message }: { message: string }) {
   return (
     <View style={[styles.state, { backgroundColor: colors.background }]}>
       <ActivityIndicator size="large" aria-label={message} />
-      <AppText variant="bodyLarge" color="onSurfaceVariant" aria-hidden>
+      <AppText variant="bodyLarge" color="onSurfaceVariant" aria-hidden style={styles.message}>
         {message}
       </AppText>
     </View>
@@ -18,4 +18,5 @@ export function LoadingState({ message }: { message: string }) {
 
 const styles = StyleSheet.create({
   state: { flex: 1, alignItems: "center", justifyContent: "center", gap: spacing.lg },
+  message: { paddingHorizontal: spacing.xl, textAlign: "center" },
 });

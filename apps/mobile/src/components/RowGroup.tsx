@@ -7,6 +7,7 @@ import { Card } from "./Card";
 import { Icon, type IconName } from "./Icon";
 import { SectionLabel } from "./SectionLabel";
 import { Touchable, type TouchableProps } from "./Touchable";
+import { useStackedLayout } from "./use-stacked-layout";
 
 /** A card of rows with dividers between them. */
 export function RowGroup({ title, children }: { title?: string; children: ReactNode }) {
@@ -45,6 +46,7 @@ export function Row({
   trailing,
   ...props
 }: RowProps) {
+  const isStacked = useStackedLayout();
   return (
     <Touchable
       role="button"
@@ -58,13 +60,18 @@ export function Row({
         <AppText variant="bodyLarge" color={isDestructive ? "error" : "onSurface"}>
           {label}
         </AppText>
+        {isStacked && value && (
+          <AppText variant="bodyLarge" color="onSurfaceVariant">
+            {value}
+          </AppText>
+        )}
         {description && (
           <AppText variant="bodySmall" color="onSurfaceVariant">
             {description}
           </AppText>
         )}
       </View>
-      {value && (
+      {!isStacked && value && (
         <AppText variant="bodyLarge" color="onSurfaceVariant" style={styles.value}>
           {value}
         </AppText>

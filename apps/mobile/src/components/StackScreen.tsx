@@ -37,7 +37,7 @@ export function StackScreen({
         <AppText
           role="heading"
           variant="titleLarge"
-          numberOfLines={1}
+          numberOfLines={2}
           maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
           style={styles.title}
         >

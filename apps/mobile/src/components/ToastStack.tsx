@@ -5,7 +5,13 @@ import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { Snackbar } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
-import { ADD_BUTTON_CLEARANCE, radii, spacing, TAB_BAR_HEIGHT } from "@/lib/theme/metrics";
+import {
+  ADD_BUTTON_CLEARANCE,
+  radii,
+  spacing,
+  TAB_BAR_HEIGHT,
+  TOUCH_TARGET,
+} from "@/lib/theme/metrics";
 import { FOOTER_HEIGHT } from "./ScreenFooter";
 
 const TOAST_DURATION_MS = 5000;
@@ -40,7 +46,7 @@ function ToastBar({
     <Snackbar
       visible
       duration={Infinity}
-      action={toast.action && { ...toast.action, hitSlop: spacing.xs }}
+      action={toast.action && { ...toast.action, contentStyle: styles.action }}
       onDismiss={() => onDismiss(toast.id)}
       wrapperStyle={styles.wrapper}
       style={styles.snackbar}
@@ -73,4 +79,5 @@ const styles = StyleSheet.create({
   stack: { position: "absolute", left: spacing.sm, right: spacing.sm, pointerEvents: "box-none" },
   wrapper: { position: "relative", paddingBottom: 0 },
   snackbar: { marginVertical: spacing.xs, borderRadius: radii.input },
+  action: { minHeight: TOUCH_TARGET },
 });

@@ -2,10 +2,11 @@ import { StyleSheet, View } from "react-native";
 import type { RecordCounts } from "@/lib/archive/archive-format";
 import { formatInteger } from "@/lib/domain/text";
 import { spacing } from "@/lib/theme/metrics";
-import { AppText } from "../AppText";
+import { Figure } from "../Figure";
 
 const FIGURES = [
-  { label: "Bottles", key: "bottleCount" },
+  // A record can stand for several bottles, and "bottles" elsewhere means physical ones.
+  { label: "Entries", key: "bottleCount" },
   { label: "Tastings", key: "tastingCount" },
   { label: "Wishlist", key: "wishlistItemCount" },
   { label: "Photos", key: "photoCount" },
@@ -15,27 +16,17 @@ export function CountFigures({ counts }: { counts: RecordCounts }) {
   return (
     <View style={styles.figures}>
       {FIGURES.map(({ label, key }) => (
-        <View
+        <Figure
           key={key}
-          accessible
-          role="group"
-          aria-label={`${label}: ${formatInteger(counts[key])}`}
-        >
-          <AppText variant="labelSmall" color="onSurfaceVariant">
-            {label}
-          </AppText>
-          <AppText variant="titleLarge">{formatInteger(counts[key])}</AppText>
-        </View>
+          label={label}
+          labelColor="onSurfaceVariant"
+          value={formatInteger(counts[key])}
+        />
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  figures: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "space-between",
-    gap: spacing.sm,
-  },
+  figures: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
 });

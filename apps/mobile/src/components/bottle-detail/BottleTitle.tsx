@@ -7,21 +7,23 @@ import { spacing } from "@/lib/theme/metrics";
 import { AppText } from "../AppText";
 import { ReadinessBadge } from "../bottle/ReadinessBadge";
 import { RatingFigure } from "../tasting/RatingFigure";
+import { useStackedLayout } from "../use-stacked-layout";
 
 export function BottleTitle({ entry: { bottle, tastings } }: { entry: BottleEntry }) {
+  const isStacked = useStackedLayout();
   const averageRating = getAverageRating(tastings);
   return (
     <View>
       <AppText variant="labelSmall" color={bottle.kind}>
         {formatTypeAndRegion(bottle)}
       </AppText>
-      <View style={styles.row}>
-        <View style={styles.names}>
-          <AppText role="heading" variant="headlineMedium">
+      <View style={[styles.row, isStacked && styles.stacked]}>
+        <View style={[styles.names, !isStacked && styles.fill]}>
+          <AppText role="heading" variant="headlineMedium" style={styles.name}>
             {bottle.producer}
           </AppText>
           {bottle.name && (
-            <AppText variant="bodyLarge" color="onSurfaceVariant">
+            <AppText variant="bodyLarge" color="onSurfaceVariant" style={styles.name}>
               {bottle.name}
             </AppText>
           )}
@@ -32,7 +34,7 @@ export function BottleTitle({ entry: { bottle, tastings } }: { entry: BottleEntr
             accessible
             role="group"
             aria-label={`Average rating: ${formatRating(averageRating)}`}
-            style={styles.rating}
+            style={isStacked ? styles.stackedRating : styles.rating}
           >
             <RatingFigure rating={averageRating} variant="headlineMedium" />
             <AppText variant="bodySmall" color="onSurfaceVariant">
@@ -48,5 +50,9 @@ export function BottleTitle({ entry: { bottle, tastings } }: { entry: BottleEntr
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: spacing.md, marginTop: 2 },
   rating: { alignItems: "flex-end", gap: spacing.xs },
-  names: { flex: 1, gap: 2, alignItems: "flex-start" },
+  stacked: { flexDirection: "column" },
+  stackedRating: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  names: { gap: 2, alignItems: "flex-start" },
+  fill: { flex: 1 },
+  name: { alignSelf: "stretch" },
 });

@@ -8,6 +8,7 @@ import type { BottleEntry } from "@/lib/domain/bottle-entry";
 import { pickRecurringFields } from "@/lib/domain/copy-bottle";
 import { goBack } from "@/lib/navigation";
 import { spacing } from "@/lib/theme/metrics";
+import { COMPACT_FONT_SCALE_LIMIT } from "@/lib/theme/typography";
 import { AppText } from "../AppText";
 import { HeaderButton } from "../HeaderButton";
 import { OptionSheet, type SheetOption } from "../OptionSheet";
@@ -65,7 +66,13 @@ export function BottleToolbar({ entry, isOpaque }: BottleToolbarProps) {
         containerColor={containerColor}
         onPress={goBack}
       />
-      <AppText aria-hidden variant="titleMedium" numberOfLines={1} style={styles.title}>
+      <AppText
+        aria-hidden
+        variant="titleMedium"
+        numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        style={styles.title}
+      >
         {isOpaque && producer}
       </AppText>
       <HeaderButton

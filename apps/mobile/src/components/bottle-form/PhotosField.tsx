@@ -8,6 +8,7 @@ import { useFieldState } from "../form/use-field-state";
 import { OptionSheet, type SheetOption } from "../OptionSheet";
 import { AddPhotoTile, PhotoTile } from "./PhotoTiles";
 import { usePhotoPicking } from "./use-photo-picking";
+import { useStackedLayout } from "../use-stacked-layout";
 
 interface PhotosFieldProps {
   /** Files that the form was opened with, and deletes when it closes. */
@@ -30,6 +31,7 @@ export function PhotosField({ temporaryUris, statusText, onReadLabel }: PhotosFi
     (added) => field.handleChange((current) => [...current, ...added]),
     temporaryUris,
   );
+  const isStacked = useStackedLayout();
   const freeSlotCount = MAX_PHOTO_COUNT - photos.length;
 
   function openAddSheet() {
@@ -92,7 +94,12 @@ export function PhotosField({ temporaryUris, statusText, onReadLabel }: PhotosFi
       {freeSlotCount > 0 && (
         <AddPhotoTile label="Add a photo" isBusy={picking.isPicking} onPress={openAddSheet} />
       )}
-      <AppText aria-live="polite" variant="bodySmall" color="onSurfaceVariant" style={styles.hint}>
+      <AppText
+        aria-live="polite"
+        variant="bodySmall"
+        color="onSurfaceVariant"
+        style={[styles.hint, isStacked && styles.stackedHint]}
+      >
         {statusText ??
           (photos.length === 0
             ? "Add up to 4 photos. The first one appears on your shelf."
@@ -112,4 +119,5 @@ const styles = StyleSheet.create({
     marginBottom: spacing.xs,
   },
   hint: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  stackedHint: { flexBasis: "100%" },
 });

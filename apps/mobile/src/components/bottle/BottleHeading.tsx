@@ -7,6 +7,7 @@ import { spacing } from "@/lib/theme/metrics";
 import { AppText } from "../AppText";
 import type { IllustratedBottle } from "./BottleIllustration";
 import { BottleThumbnail } from "./BottleThumbnail";
+import { useStackedLayout } from "../use-stacked-layout";
 
 interface BottleHeadingProps {
   bottle: Identity & IllustratedBottle;
@@ -27,10 +28,11 @@ export function BottleHeading({
   children,
   trailing,
 }: BottleHeadingProps) {
+  const isStacked = useStackedLayout();
   const color = isDimmed ? "onSurfaceVariant" : "onSurface";
   return (
     <View style={styles.heading}>
-      <BottleThumbnail bottle={bottle} photo={photo} isDimmed={isDimmed} />
+      {!isStacked && <BottleThumbnail bottle={bottle} photo={photo} isDimmed={isDimmed} />}
       <View style={styles.names}>
         <AppText variant="titleMedium" color={color} numberOfLines={2}>
           {bottle.producer}

@@ -1,6 +1,7 @@
 import { Keyboard, StyleSheet, View } from "react-native";
 import { useColors } from "@/hooks/use-colors";
 import { radii, spacing } from "@/lib/theme/metrics";
+import { COMPACT_FONT_SCALE_LIMIT, MODERATE_FONT_SCALE_LIMIT } from "@/lib/theme/typography";
 import { AppText } from "../AppText";
 import { HeaderButton } from "../HeaderButton";
 import { Icon, type IconName } from "../Icon";
@@ -37,6 +38,7 @@ export function PickerButton({ label, value, icon, onPress, onClear }: PickerBut
         <AppText
           variant="bodyLarge"
           color={value ? "onSurface" : "onSurfaceVariant"}
+          maxFontSizeMultiplier={MODERATE_FONT_SCALE_LIMIT}
           style={styles.value}
         >
           {value ?? label}
@@ -54,7 +56,12 @@ export function PickerButton({ label, value, icon, onPress, onClear }: PickerBut
       {value && (
         <View aria-hidden style={styles.label}>
           <View style={[styles.outlineGap, { backgroundColor: colors.background }]} />
-          <AppText color="onSurfaceVariant" numberOfLines={1} style={styles.labelText}>
+          <AppText
+            color="onSurfaceVariant"
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+            style={styles.labelText}
+          >
             {label}
           </AppText>
         </View>

@@ -5,6 +5,7 @@ import { spacing, TOUCH_TARGET } from "@/lib/theme/metrics";
 import { AppButton } from "../AppButton";
 import { AppText } from "../AppText";
 import { Touchable } from "../Touchable";
+import { useStackedLayout } from "../use-stacked-layout";
 
 const PAGE_SIZE = 20;
 
@@ -28,6 +29,7 @@ export function GroupRows<Group extends InsightGroup>({
   renderBar,
   onPress,
 }: GroupRowsProps<Group>) {
+  const isStacked = useStackedLayout();
   const [visibleCount, setVisibleCount] = useState(initialCount);
   return (
     <View>
@@ -42,10 +44,10 @@ export function GroupRows<Group extends InsightGroup>({
         >
           <View style={styles.line}>
             {renderMarker?.(group)}
-            <AppText numberOfLines={2} style={styles.label}>
+            <AppText numberOfLines={isStacked ? undefined : 2} style={styles.label}>
               {group.label}
             </AppText>
-            {formatDetail && (
+            {formatDetail && !isStacked && (
               <AppText variant="bodySmall" color="onSurfaceVariant">
                 {formatDetail(group)}
               </AppText>
@@ -54,6 +56,11 @@ export function GroupRows<Group extends InsightGroup>({
               {formatValue(group)}
             </AppText>
           </View>
+          {formatDetail && isStacked && (
+            <AppText variant="bodySmall" color="onSurfaceVariant">
+              {formatDetail(group)}
+            </AppText>
+          )}
           {renderBar?.(group)}
         </Touchable>
       ))}
@@ -72,6 +79,6 @@ export function GroupRows<Group extends InsightGroup>({
 const styles = StyleSheet.create({
   row: { minHeight: TOUCH_TARGET, justifyContent: "center", gap: spacing.xs, paddingVertical: 2 },
   line: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-  label: { flex: 1 },
+  label: { flex: 1, minWidth: 0 },
   value: { fontSize: 14 },
 });

@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: spacing.xs,
   },
-  actionLabel: { color: fixedColors.onMedia, textAlign: "center" },
+  actionLabel: { paddingHorizontal: spacing.sm, color: fixedColors.onMedia, textAlign: "center" },
   shutter: {
     width: SHUTTER_SIZE,
     height: SHUTTER_SIZE,

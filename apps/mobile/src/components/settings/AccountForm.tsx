@@ -8,7 +8,7 @@ import { useSaveState } from "@/hooks/use-save-state";
 import { parseAccountForm } from "@/lib/forms/account-form";
 import { goBack } from "@/lib/navigation";
 import { getAccountErrorMessage } from "@/lib/photo-backup/account-error-message";
-import { spacing } from "@/lib/theme/metrics";
+import { spacing, TOUCH_TARGET } from "@/lib/theme/metrics";
 import { AppButton } from "../AppButton";
 import { AppText } from "../AppText";
 import { FormScreen } from "../form/FormScreen";
@@ -89,6 +89,7 @@ export function AccountForm({ action }: { action: keyof typeof VARIANTS }) {
                 icon={isPasswordVisible ? "eye-off-outline" : "eye-outline"}
                 accessibilityLabel={isPasswordVisible ? "Hide password" : "Show password"}
                 onPress={() => setPasswordVisible(!isPasswordVisible)}
+                style={styles.visibilityButton}
               />
             }
           />
@@ -113,4 +114,5 @@ export function AccountForm({ action }: { action: keyof typeof VARIANTS }) {
 const styles = StyleSheet.create({
   introduction: { alignItems: "center", gap: spacing.lg, padding: spacing.lg },
   centered: { textAlign: "center" },
+  visibilityButton: { width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: TOUCH_TARGET / 2 },
 });

@@ -12,6 +12,7 @@ import { Card } from "../Card";
 import { IconTile } from "../IconTile";
 import { Notice } from "../Notice";
 import { BackupProgress } from "./BackupProgress";
+import { useStackedLayout } from "../use-stacked-layout";
 
 function openSignIn() {
   router.navigate("/account/sign-in");
@@ -24,6 +25,7 @@ export function PhotoBackupCard() {
   const { email } = useSettings();
   const showToast = useShowToast();
   const runWrite = useWriteAction();
+  const isStacked = useStackedLayout();
   const hasAccount = state.status === "signed-in" || state.status === "expired";
 
   async function signOut() {
@@ -43,7 +45,7 @@ export function PhotoBackupCard() {
             {server ? (email ?? "Off") : "Not available in this version"}
           </AppText>
         </View>
-        {hasAccount && (
+        {hasAccount && !isStacked && (
           <AppButton
             mode="text"
             isCompact
@@ -73,6 +75,9 @@ export function PhotoBackupCard() {
       )}
       {server && state.status === "signed-out" && (
         <AppButton isCompact label="Sign in" onPress={openSignIn} />
+      )}
+      {hasAccount && isStacked && (
+        <AppButton mode="tonal" isCompact label="Sign out" onPress={() => runWrite(signOut)} />
       )}
     </Card>
   );

@@ -10,7 +10,7 @@ import { Chip, ChipScroller } from "../Chip";
 import { HeaderButton } from "../HeaderButton";
 import { OptionSheet } from "../OptionSheet";
 import { SearchField } from "../SearchField";
-import { LocationChip } from "./LocationChip";
+import { LocationButton } from "./LocationButton";
 
 const SORT_OPTIONS: { value: ShelfSort; label: string; description: string }[] = [
   { value: "recent", label: "Recently added", description: "Newest first" },
@@ -30,11 +30,15 @@ export function ShelfControls({ query }: { query: ShelfQuery }) {
         <View style={styles.search}>
           <SearchField
             label="Search your shelf"
-            placeholder="Producer, name, region or type"
+            placeholder="Producer, name or region"
             value={query.searchText}
             onChange={query.setSearchText}
           />
         </View>
+        <LocationButton
+          location={filter.storageLocation}
+          onChange={(storageLocation) => setFilter({ ...filter, storageLocation })}
+        />
         <HeaderButton
           icon="sort"
           label="Sort"
@@ -43,6 +47,15 @@ export function ShelfControls({ query }: { query: ShelfQuery }) {
         />
       </View>
       <ChipScroller>
+        {filter.storageLocation && (
+          <Chip
+            icon="close"
+            label={filter.storageLocation}
+            accessibilityLabel={`Clear location: ${filter.storageLocation}`}
+            isSelected
+            onPress={() => setFilter({ ...filter, storageLocation: undefined })}
+          />
+        )}
         <KindChips kind={filter.kind} onChange={(kind) => setFilter({ ...filter, kind })} />
         <View style={[styles.divider, { backgroundColor: colors.outlineVariant }]} />
         {STATUS_OPTIONS.map(({ value, label }) => (
@@ -56,10 +69,6 @@ export function ShelfControls({ query }: { query: ShelfQuery }) {
             }
           />
         ))}
-        <LocationChip
-          location={filter.storageLocation}
-          onChange={(storageLocation) => setFilter({ ...filter, storageLocation })}
-        />
       </ChipScroller>
       {isSortSheetOpen && (
         <OptionSheet

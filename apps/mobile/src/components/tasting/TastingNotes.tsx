@@ -4,6 +4,7 @@ import { TASTING_ASPECTS } from "@/lib/domain/descriptors";
 import type { Tasting } from "@/lib/domain/tasting";
 import { spacing } from "@/lib/theme/metrics";
 import { AppText } from "../AppText";
+import { useStackedLayout } from "../use-stacked-layout";
 
 const LABEL_WIDTH = 58;
 
@@ -28,8 +29,9 @@ export function TastingNotes({
   maxLineCount?: number;
 }) {
   const { fontScale } = useWindowDimensions();
+  const isStacked = useStackedLayout();
   return listNotes(tasting).map(({ label, text }) => (
-    <View key={label} style={styles.row}>
+    <View key={label} style={!isStacked && styles.row}>
       <AppText
         variant="labelSmall"
         color="onSurfaceVariant"
@@ -37,7 +39,7 @@ export function TastingNotes({
       >
         {label}
       </AppText>
-      <AppText numberOfLines={maxLineCount} style={styles.text}>
+      <AppText numberOfLines={maxLineCount} style={!isStacked && styles.text}>
         {text}
       </AppText>
     </View>

@@ -33,3 +33,6 @@ export const fonts = {
 
 /** For text in a control of fixed size, which cannot grow with the system font scale. */
 export const COMPACT_FONT_SCALE_LIMIT = 1.3;
+
+/** For headings, whose words would otherwise be wider than the screen, and for text in fixed bars. Paper's inputs use the same limit. */
+export const MODERATE_FONT_SCALE_LIMIT = 1.5;

@@ -1,17 +1,19 @@
 import { useState } from "react";
 import { useEntries } from "@/contexts/collection-context";
+import { useColors } from "@/hooks/use-colors";
 import { listFieldValues } from "@/lib/domain/autocomplete";
 import { compareByLocale } from "@/lib/domain/compare";
-import { Chip } from "../Chip";
+import { HeaderButton } from "../HeaderButton";
 import { OptionSheet } from "../OptionSheet";
 
-interface LocationChipProps {
+interface LocationButtonProps {
   location: string | undefined;
   onChange: (location: string | undefined) => void;
 }
 
 /** Shown once a bottle has a storage location. */
-export function LocationChip({ location, onChange }: LocationChipProps) {
+export function LocationButton({ location, onChange }: LocationButtonProps) {
+  const colors = useColors();
   const entries = useEntries();
   const [isSheetOpen, setSheetOpen] = useState(false);
   if (!location && !entries.some(({ bottle }) => bottle.storageLocation)) return null;
@@ -29,11 +31,11 @@ export function LocationChip({ location, onChange }: LocationChipProps) {
 
   return (
     <>
-      <Chip
-        icon="archive-outline"
-        label={location ?? "Location"}
-        accessibilityLabel={`Storage location: ${location ?? "any"}`}
-        isSelected={location !== undefined}
+      <HeaderButton
+        icon="map-marker-outline"
+        label={`Storage location: ${location ?? "any"}`}
+        iconColor={location ? colors.onPrimary : undefined}
+        containerColor={location ? colors.primary : colors.surfaceVariant}
         onPress={() => setSheetOpen(true)}
       />
       {isSheetOpen && (
