@@ -21,7 +21,7 @@ import { openIndexedDbPhotoFiles } from "./fakes/indexed-db-photo-files";
 import { createIndexedDbSessionStore } from "./fakes/indexed-db-session-store";
 import { createIndexedDbStorage } from "./fakes/indexed-db-storage";
 import { ScrollViewPager } from "./fakes/ScrollViewPager";
-import { withCorruptShard, withFailingWrites } from "./fakes/storage-faults";
+import { withCorruptShard, withFailingWrites, withStalledWrites } from "./fakes/storage-faults";
 import { seedStorage } from "./fixtures/seed-storage";
 
 const LABEL_LATENCY_MS = 800;
@@ -62,6 +62,7 @@ export async function createDevServices(options: DevOptions): Promise<Services> 
   if (options.seed !== "none") await seedStorage(storage, options.seed);
   if (options.corruptShard) storage = await withCorruptShard(storage);
   if (options.failWrites) storage = withFailingWrites(storage);
+  if (options.stallWrites) storage = withStalledWrites(storage);
 
   return {
     ...platformServices,

@@ -3,9 +3,13 @@ import { LABEL_OUTCOMES } from "./fakes/fake-label-reader";
 
 const devOptionsSchema = z.object({
   /** The collection to start with. Each seed has its own database. */
-  seed: z.enum(["none", "sample", "large"]).default("none"),
+  seed: z.enum(["none", "sample", "long-names", "large"]).default("none"),
   /** Every storage write rejects. */
   failWrites: z.stringbool().default(false),
+  /** Every storage write stays pending, which holds a progress state on screen. */
+  stallWrites: z.stringbool().default(false),
+  /** The system font scale that a mobile browser emulates. */
+  fontScale: z.coerce.number().min(1).max(3).default(1),
   /** One shard reads back as damaged JSON. The stored value stays intact. */
   corruptShard: z.stringbool().default(false),
   /** What the label reader returns. */

@@ -1,10 +1,26 @@
-import { defineConfig } from "@playwright/test";
+import { defineConfig, type PlaywrightTestConfig } from "@playwright/test";
 import { findChromium } from "./e2e/find-chromium";
 import { SERVER_PORT, SERVER_URL } from "./e2e/real-server";
 
 const PORT = 8091;
 const BASE_URL = `http://localhost:${PORT}`;
 const IS_CI = Boolean(process.env.CI);
+
+export const CHROMIUM_ARGUMENTS = [
+  "--use-fake-device-for-media-stream",
+  "--disable-background-networking",
+  "--disable-component-update",
+];
+
+export const APP_WEB_SERVER = {
+  command: `npx expo start --localhost --port ${PORT}`,
+  url: `${BASE_URL}/status`,
+  env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_PUBLIC_DEV_SERVER_PORT: SERVER_PORT },
+  reuseExistingServer: !IS_CI,
+  timeout: 120_000,
+  // Playwright signals the whole process group, which includes Metro's workers.
+  gracefulShutdown: { signal: "SIGTERM", timeout: 5_000 },
+} satisfies PlaywrightTestConfig["webServer"];
 
 export default defineConfig({
   testDir: "e2e",
@@ -25,23 +41,11 @@ export default defineConfig({
     screenshot: "only-on-failure",
     launchOptions: {
       executablePath: findChromium(),
-      args: [
-        "--use-fake-device-for-media-stream",
-        "--disable-background-networking",
-        "--disable-component-update",
-      ],
+      args: CHROMIUM_ARGUMENTS,
     },
   },
   webServer: [
-    {
-      command: `npx expo start --localhost --port ${PORT}`,
-      url: `${BASE_URL}/status`,
-      env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_PUBLIC_DEV_SERVER_PORT: SERVER_PORT },
-      reuseExistingServer: !IS_CI,
-      timeout: 120_000,
-      // Playwright signals the whole process group, which includes Metro's workers.
-      gracefulShutdown: { signal: "SIGTERM", timeout: 5_000 },
-    },
+    APP_WEB_SERVER,
     {
       command: "npm run dev:temporary --prefix ../apps/backend",
       url: `${SERVER_URL}/health`,

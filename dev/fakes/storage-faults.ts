@@ -13,6 +13,10 @@ export function withFailingWrites(storage: KeyValueStorage): KeyValueStorage {
   };
 }
 
+export function withStalledWrites(storage: KeyValueStorage): KeyValueStorage {
+  return { getItem: (key) => storage.getItem(key), setItem: () => new Promise(() => undefined) };
+}
+
 async function findFirstShardKey(storage: KeyValueStorage): Promise<string | undefined> {
   const json = await storage.getItem(INDEX_KEY);
   const keys = json === null ? [] : parseValue(INDEX_KEY, json, z.array(z.string()));

@@ -1,0 +1,22 @@
+// Not the test from ./fixtures: the error states log failed requests to the console.
+import { expect, test } from "@playwright/test";
+import { listAxeViolations, listControlViolations } from "./accessibility-checks";
+import { runScreenFlow, setColorScheme } from "./screen-states/screen-flow";
+import { SCREEN_FLOWS } from "./screen-states/screen-flows";
+
+test.use({ actionTimeout: 10_000 });
+
+for (const flow of SCREEN_FLOWS) {
+  test(`${flow.name} meets WCAG AA in light and dark, with named 44 pt controls`, async ({
+    page,
+  }) => {
+    test.slow();
+    await runScreenFlow(page, flow, async (stateName) => {
+      expect.soft(await listControlViolations(page), `${stateName} controls`).toEqual([]);
+      for (const colorScheme of ["light", "dark"] as const) {
+        await setColorScheme(page, colorScheme);
+        expect.soft(await listAxeViolations(page), `${stateName} in ${colorScheme}`).toEqual([]);
+      }
+    });
+  });
+}
