@@ -1,9 +1,11 @@
-import { useDeferredValue, useMemo } from "react";
+import { useDeferredValue, useEffect, useMemo } from "react";
 import { findCloseMatches } from "@/lib/domain/close-matches";
-import { searchItems, type SearchableRecord } from "@/lib/domain/search";
+import { prepareSearch, searchItems, type SearchableRecord } from "@/lib/domain/search";
 import { useDebouncedValue } from "./use-debounced-value";
 
 const CLOSE_MATCH_DELAY_MS = 200;
+/** Long enough for the first rows to be drawn. */
+const PREPARE_DELAY_MS = 300;
 
 export interface SearchResult<Item> {
   items: readonly Item[];
@@ -19,6 +21,11 @@ export function useSearch<Item>(
   query: string,
   getRecord: (item: Item) => SearchableRecord,
 ): SearchResult<Item> {
+  useEffect(() => {
+    const timer = setTimeout(() => void prepareSearch(items.map(getRecord)), PREPARE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [items, getRecord]);
+
   const appliedQuery = useDeferredValue(query);
   const hasTypingPaused = useDebouncedValue(appliedQuery, CLOSE_MATCH_DELAY_MS) === appliedQuery;
   const exactMatches = useMemo(

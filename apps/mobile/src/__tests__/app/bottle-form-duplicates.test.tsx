@@ -4,7 +4,7 @@ import { renderApp } from "../helpers/render-app";
 import {
   chooseOption,
   enterText,
-  fillRequiredFields,
+  enterProducerAndType,
   pressButton,
   renderNewBottleForm,
 } from "../helpers/screen-actions";
@@ -20,7 +20,7 @@ function getPrimaryAction() {
 
 async function enterDuplicate() {
   const app = await renderNewBottleForm({ entries: [existing] });
-  await fillRequiredFields();
+  await enterProducerAndType();
   return app;
 }
 

@@ -1,6 +1,6 @@
 import { screen } from "expo-router/testing-library";
 import {
-  fillRequiredFields,
+  enterProducerAndType,
   pressButton,
   renderBottleDetail,
   renderNewBottleForm,
@@ -13,7 +13,7 @@ async function addPhoto(source: "Take a photo" | "Choose from library") {
 
 it("stores the photos and their files when a bottle with new photos is saved", async () => {
   const app = await renderNewBottleForm();
-  await fillRequiredFields();
+  await enterProducerAndType();
   await addPhoto("Take a photo");
   await addPhoto("Choose from library");
 

@@ -6,7 +6,7 @@ import {
   blurField,
   chooseOption,
   enterText,
-  fillRequiredFields,
+  enterProducerAndType,
   pressButton,
   renderBottleDetail,
   renderNewBottleForm,
@@ -15,7 +15,7 @@ import {
 describe("saving", () => {
   it("stores the defaults when only the required fields are entered", async () => {
     const app = await renderNewBottleForm({ settings: { defaultCurrency: "EUR" } });
-    await fillRequiredFields();
+    await enterProducerAndType();
 
     await pressButton("Save");
 
@@ -34,7 +34,7 @@ describe("saving", () => {
 
   it("shows the price on Bottle Detail when it was typed with a decimal comma", async () => {
     await renderNewBottleForm();
-    await fillRequiredFields();
+    await enterProducerAndType();
     await enterText("Price per bottle", "32,50");
 
     await pressButton("Save");
@@ -56,7 +56,7 @@ describe("saving", () => {
 
   it("stores one bottle when Save is tapped twice", async () => {
     const app = await renderNewBottleForm();
-    await fillRequiredFields();
+    await enterProducerAndType();
     const saveButton = screen.getByRole("button", { name: "Save" });
 
     fireEvent.press(saveButton);
@@ -191,7 +191,7 @@ describe("unsaved changes", () => {
 
   it("closes without storing when Discard is chosen", async () => {
     const app = await renderNewBottleForm();
-    await fillRequiredFields();
+    await enterProducerAndType();
     await pressButton("Close");
 
     await pressButton("Discard");

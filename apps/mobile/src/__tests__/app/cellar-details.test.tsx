@@ -5,7 +5,7 @@ import { renderApp } from "../helpers/render-app";
 import {
   chooseOption,
   enterText,
-  fillRequiredFields,
+  enterProducerAndType,
   listShelfProducers,
   pressButton,
   renderBottleDetail,
@@ -26,7 +26,7 @@ describe("More details", () => {
 
   it("refuses a drinking window that ends before it starts", async () => {
     await renderNewBottleForm();
-    await fillRequiredFields();
+    await enterProducerAndType();
     await pressButton("More details");
 
     await enterText("Drink from", "2030");

@@ -5,7 +5,7 @@ import { buildEntryFixture } from "../helpers/fixtures";
 import { renderApp } from "../helpers/render-app";
 import {
   chooseOption,
-  fillRequiredFields,
+  enterProducerAndType,
   listShelfProducers,
   pressButton,
   renderBottleDetail,
@@ -18,7 +18,7 @@ silenceHandledErrors();
 describe("a failed write", () => {
   async function saveWithFailingWrites() {
     const app = await renderNewBottleForm();
-    await fillRequiredFields();
+    await enterProducerAndType();
     app.storage.failWrites = true;
     await pressButton("Save");
     return app;

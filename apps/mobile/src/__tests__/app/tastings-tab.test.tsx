@@ -1,11 +1,11 @@
 import { screen } from "expo-router/testing-library";
 import { buildEntryFixture } from "../helpers/fixtures";
 import { renderApp } from "../helpers/render-app";
-import { chooseOption, fillRequiredFields, pressButton } from "../helpers/screen-actions";
+import { chooseOption, enterProducerAndType, pressButton } from "../helpers/screen-actions";
 
 async function logPour() {
   await pressButton("Log a pour you don't own");
-  await fillRequiredFields();
+  await enterProducerAndType();
   await pressButton("4 stars");
   await pressButton("Save tasting");
 }

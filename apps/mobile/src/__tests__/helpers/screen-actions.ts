@@ -42,7 +42,7 @@ export async function blurField(label: string): Promise<void> {
 }
 
 /** Enters the producer and type of the default bottle fixture. */
-export async function fillRequiredFields(): Promise<void> {
+export async function enterProducerAndType(): Promise<void> {
   await enterText("Producer", "Casa Ribera");
   await chooseOption("Red");
 }

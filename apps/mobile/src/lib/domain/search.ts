@@ -1,3 +1,4 @@
+import { createTimeSlicer } from "../time-slice";
 import type { BottleInput, Identity } from "./bottle";
 import { memoizeByReference } from "./memoize";
 import { normalizeText } from "./text";
@@ -6,6 +7,8 @@ import type { WishlistItemInput } from "./wishlist-item";
 export type SearchableRecord = Identity &
   Pick<BottleInput, "notes" | "storageLocation" | "batchCode" | "grapeVarieties"> &
   Pick<WishlistItemInput, "note">;
+
+const PREPARE_BATCH_SIZE = 100;
 
 function normalizeSearchText(text: string): string {
   return normalizeText(text).replaceAll("whisky", "whiskey");
@@ -26,6 +29,15 @@ const getSearchText = memoizeByReference((record: SearchableRecord) =>
     ].join(" "),
   ),
 );
+
+/** Normalizes the text of `records` ahead of the first keystroke, without blocking the interface. */
+export async function prepareSearch(records: readonly SearchableRecord[]): Promise<void> {
+  const yieldIfSliceElapsed = createTimeSlicer();
+  for (let startIndex = 0; startIndex < records.length; startIndex += PREPARE_BATCH_SIZE) {
+    records.slice(startIndex, startIndex + PREPARE_BATCH_SIZE).forEach(getSearchText);
+    await yieldIfSliceElapsed();
+  }
+}
 
 export function splitWords(normalizedText: string): string[] {
   return normalizedText.split(/[\s,.;:!?()"“”/&·–—-]+/).filter((word) => word !== "");

@@ -21,7 +21,7 @@ const YEAR_OR_MEASUREMENT =
 const BLEND_SHARE = /\d ?% ?(?!vol|alc|abv)[a-z]{3}/i;
 /** One digit between letters is a misread letter instead. */
 const CODE_WORD = /^\d|\d$|\d\d/;
-const EDGE_PUNCTUATION = /^[^\p{L}\p{N}]+|[^\p{L}\p{N}]+$/gu;
+const SURROUNDING_SYMBOLS_PATTERN = /^[^\p{L}\p{N}]+|[^\p{L}\p{N}]+$/gu;
 
 export interface AnalyzedLine extends LabelLine {
   /** `text` has no year, size, strength or age; `words` and `matches` describe what remains. */
@@ -58,7 +58,7 @@ function analyzeLine(line: LabelLine, hasBoxes: boolean): AnalyzedLine {
     .slice(0, MAX_SHORT_TEXT_LENGTH)
     .replace(YEAR_OR_MEASUREMENT, " ")
     .replace(/\s+/g, " ")
-    .replace(EDGE_PUNCTUATION, "");
+    .replace(SURROUNDING_SYMBOLS_PATTERN, "");
   const words = splitIntoWords(text);
   const isSentence = words.length > MAX_HEADING_WORD_COUNT;
   const matches = isSentence ? findPhrases(getTermIndex(), words) : findTermsWithMisreadings(words);

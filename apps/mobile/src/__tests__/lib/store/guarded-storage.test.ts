@@ -52,9 +52,9 @@ describe.each<[string, string, (storage: TestStorage) => unknown]>([
 
   it("refuses to overwrite it", async () => {
     const { collection, storage } = await loadWithFault(applyFault);
-    await expect(collection.updateShard(SHARD_KEY, () => ({ entries: [], remoteDeletes: [] }))).rejects.toThrow(
-      UnreadableValueError,
-    );
+    await expect(
+      collection.updateShard(SHARD_KEY, () => ({ entries: [], remoteDeletes: [] })),
+    ).rejects.toThrow(UnreadableValueError);
     expect(storage.writtenKeys).toEqual([]);
   });
 });

@@ -39,7 +39,7 @@ const HEADER_KEYS_BY_FIELD: ImportFormat["headerKeysByField"] = {
   recordId: "barcode iconsumed ipurchase",
 };
 
-function decodeEntities(text: string): string {
+function unescapeHtml(text: string): string {
   return text.replace(/&(?:#(\d{2,6})|([a-z]+));/g, (entity, code?: string, name?: string) =>
     code
       ? String.fromCodePoint(Number(code))
@@ -65,8 +65,8 @@ function isPending(row: ImportRow): boolean {
 
 function prepareRow(row: ImportRow): RowRole | SkippedRow {
   fillRegionFromLocale(row);
-  row.mapTexts("notes", decodeEntities);
-  row.mapTexts("tastingNotes", decodeEntities);
+  row.mapTexts("notes", unescapeHtml);
+  row.mapTexts("tastingNotes", unescapeHtml);
   if (ZERO.test(row.getText("pricePaid") ?? "")) row.setText("pricePaid", undefined);
 
   const listName = row.getRawText("listname");
