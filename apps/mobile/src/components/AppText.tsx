@@ -1,10 +1,10 @@
 import { StyleSheet, Text, type TextProps } from "react-native";
 import { useColors } from "@/hooks/use-colors";
 import type { ColorName } from "@/lib/theme/colors";
-import { fonts, fontFamilies, MODERATE_FONT_SCALE_LIMIT } from "@/lib/theme/typography";
+import { fonts, MODERATE_FONT_SCALE_LIMIT } from "@/lib/theme/typography";
 
 interface AppTextProps extends TextProps {
-  variant?: keyof typeof fonts;
+  variant?: Exclude<keyof typeof fonts, "default">;
   color?: ColorName;
 }
 
@@ -16,7 +16,7 @@ export function AppText({
   ...props
 }: AppTextProps) {
   const colors = useColors();
-  const isHeading = fonts[variant].fontFamily === fontFamilies.serif;
+  const isHeading = fonts[variant].fontSize >= fonts.titleLarge.fontSize;
   return (
     <Text
       maxFontSizeMultiplier={isHeading ? MODERATE_FONT_SCALE_LIMIT : undefined}

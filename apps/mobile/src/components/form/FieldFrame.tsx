@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     marginBottom: 2,
     flexDirection: "row",
     alignItems: "center",
-    justifyContent: "space-between",
+    gap: spacing.sm,
   },
   message: { marginTop: spacing.xs, marginHorizontal: spacing.xs },
 });

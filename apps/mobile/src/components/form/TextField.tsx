@@ -13,7 +13,7 @@ export function FieldInput({ onBlur, ...props }: Omit<TextFieldProps, "hint">) {
   const { field, value, errorMessage, isSuggested } = useFieldState<string>();
   const colors = useColors();
   return (
-    <View>
+    <View style={isSuggested && styles.suggested}>
       <OutlinedInput
         {...props}
         outlineColor={isSuggested ? colors.rating : undefined}
@@ -43,5 +43,7 @@ export function TextField({ hint, ...props }: TextFieldProps) {
 }
 
 const styles = StyleSheet.create({
+  // Keeps the badge clear of the next field.
+  suggested: { marginBottom: 6 },
   badge: { position: "absolute", bottom: -9, right: spacing.sm, pointerEvents: "none" },
 });
