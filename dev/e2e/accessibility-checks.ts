@@ -6,10 +6,11 @@ const WCAG_TAGS = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
 const CONTROL_SELECTOR = `button, input, textarea, [role=button], [role=checkbox], [role=radio],
   [role=slider], [role=switch], [role=tab]`;
 
-export async function listAxeViolations(page: Page): Promise<string[]> {
+export async function listAxeViolations(page: Page, disabledRuleIds: string[]): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ["violations"] })
     .withTags(WCAG_TAGS)
+    .disableRules(disabledRuleIds)
     // The default mode opens a second page for each run, which only cross-origin frames need.
     .setLegacyMode()
     .analyze();

@@ -41,7 +41,7 @@ async function saveVariants(page: Page, stateName: string): Promise<void> {
 async function savePalettePng(page: Page, name: string): Promise<void> {
   await mkdir(DOCS_DIRECTORY, { recursive: true });
   await sharp(await page.screenshot())
-    .png({ palette: true, colors: 128, dither: 0, compressionLevel: 9 })
+    .png({ palette: true, colors: 96, dither: 0, compressionLevel: 9 })
     .toFile(path.join(DOCS_DIRECTORY, `${name}.png`));
 }
 

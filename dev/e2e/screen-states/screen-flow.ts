@@ -2,8 +2,9 @@ import type { Page } from "@playwright/test";
 import type { FakeServer } from "../../fakes/fake-server";
 import { routeToFakeServer } from "./route-to-fake-server";
 
-/** Longer than a dialog's fade and a sheet's slide. */
-const TRANSITION_DURATION_MS = 450;
+/** Longer than a dialog's fade. */
+const TRANSITION_DURATION_MS = 350;
+const POLL_INTERVAL_MS = 100;
 
 type Step = (page: Page, server: FakeServer) => Promise<unknown>;
 
@@ -13,6 +14,24 @@ export interface ScreenFlow {
   /** A route with dev options. The seed is the sample collection unless it names another. */
   path: string;
   stepsByStateName: Record<string, Step>;
+}
+
+function readDialogOffsets(page: Page): Promise<string> {
+  return page
+    .locator("[role=dialog]")
+    .evaluateAll((dialogs) => dialogs.map((dialog) => dialog.getBoundingClientRect().top).join());
+}
+
+/** A sheet moves on a spring, which has no fixed duration. */
+async function waitForTransitions(page: Page): Promise<void> {
+  await page.waitForTimeout(TRANSITION_DURATION_MS);
+  let previousOffsets = "";
+  let offsets = await readDialogOffsets(page);
+  while (offsets !== previousOffsets) {
+    await page.waitForTimeout(POLL_INTERVAL_MS);
+    previousOffsets = offsets;
+    offsets = await readDialogOffsets(page);
+  }
 }
 
 /** Calls `visitState` in each state of `flow`. `devOptions` apply where the flow's path sets no value. */
@@ -32,7 +51,7 @@ export async function runScreenFlow(
   await page.getByRole("button").first().waitFor({ timeout: 30_000 });
   for (const [stateName, runStep] of Object.entries(flow.stepsByStateName)) {
     await runStep(page, server);
-    await page.waitForTimeout(TRANSITION_DURATION_MS);
+    await waitForTransitions(page);
     await visitState(stateName);
   }
 }

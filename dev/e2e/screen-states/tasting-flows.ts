@@ -1,6 +1,6 @@
 import { chooseOption, fillFields, getControl, tapButton } from "../user-actions";
 import type { ScreenFlow } from "./screen-flow";
-import { openSampleBottle, tapButtons, waitForText } from "./step-actions";
+import { openSampleBottle, scrollToText, tapButtons, waitForText } from "./step-actions";
 
 export const TASTING_FLOWS: ScreenFlow[] = [
   {
@@ -10,17 +10,19 @@ export const TASTING_FLOWS: ScreenFlow[] = [
       tastings: (page) => waitForText(page, "All tastings"),
       "tastings-top-rated": (page) => chooseOption(page, "Top rated"),
       "pour-form": (page) => tapButton(page, "Log a pour you don't own"),
+      "pour-form-errors": async (page) => {
+        await tapButton(page, "Save tasting");
+        await scrollToText(page, "Your tasting");
+      },
     },
   },
   {
     name: "tasting entry",
     path: "/",
     stepsByStateName: {
-      "tasting-entry-error": async (page) => {
-        await openSampleBottle(page, "Casa Ribera");
-        await tapButtons(page, "Log tasting", "Save tasting");
-      },
       "tasting-entry": async (page) => {
+        await openSampleBottle(page, "Casa Ribera");
+        await tapButton(page, "Log tasting");
         await tapButtons(page, "5 stars", "5 stars");
         await fillFields(page, { Nose: "Cherry, cedar", Palate: "Silky, with red plum" });
         await getControl(page, "textbox", "Palate").blur();
