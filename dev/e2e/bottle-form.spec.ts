@@ -70,3 +70,17 @@ test("keeps the form and its text when the write fails", async ({ page }) => {
   await expect(page.getByRole("alert")).toContainText("Couldn't save");
   await expect(getControl(page, "textbox", "Producer")).toHaveValue("Casa Ribera");
 });
+
+test("stores a purchase date typed into the date picker", async ({ page }) => {
+  await openBottleForm(page);
+  await chooseOption(page, "Red");
+  await fillFields(page, { Producer: "Casa Ribera" });
+
+  await tapButton(page, "Purchase date: not set");
+  await tapButton(page, "Type in date");
+  await page.getByRole("dialog").getByRole("textbox").fill("03/04/2024");
+  await tapButton(page, "Done");
+  await saveBottleForm(page);
+
+  await expect(getControl(page, "group", "Bought: 4 Mar 2024")).toBeVisible();
+});

@@ -12,6 +12,9 @@ import { useAppFonts } from "@/hooks/use-app-fonts";
 
 export { AppErrorBoundary as ErrorBoundary } from "@/components/AppErrorBoundary";
 
+// From iOS 26, a swipe anywhere goes back by default, which competes with the slider and the carousel.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export const unstable_settings = { anchor: "(tabs)" };
 
 /**
@@ -21,7 +24,7 @@ export const unstable_settings = { anchor: "(tabs)" };
 function RootStack() {
   const isLoaded = useCollectionState((state) => state.isLoaded);
   if (!isLoaded) return <LoadingState message="Opening your shelf" />;
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return <Stack screenOptions={SCREEN_OPTIONS} />;
 }
 
 function ThemedApp() {

@@ -21,6 +21,8 @@ export function AppText({
     <Text
       maxFontSizeMultiplier={isHeading ? MODERATE_FONT_SCALE_LIMIT : undefined}
       {...props}
+      // Unlike View, Text does not map aria-live to the native property.
+      accessibilityLiveRegion={props["aria-live"] === "polite" ? "polite" : undefined}
       style={[
         fonts[variant],
         variant === "labelSmall" && styles.capitals,

@@ -1,8 +1,11 @@
-import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import { StyleSheet, Text } from "react-native";
 import { useColors } from "@/hooks/use-colors";
 import type { ColorName } from "@/lib/theme/colors";
+import { fontFamilies } from "@/lib/theme/typography";
+import codePointsByName from "../../assets/icon-glyphs.json";
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+/** To use another Material Design icon, add its name to icon-glyphs.json and run `npm run icons:font`. */
+export type IconName = keyof typeof codePointsByName;
 
 interface IconProps {
   name: IconName;
@@ -16,7 +19,7 @@ export function Icon({ name, size = 22, color = "onSurfaceVariant" }: IconProps)
 }
 
 function isIconName(name: string): name is IconName {
-  return name in MaterialCommunityIcons.glyphMap;
+  return name in codePointsByName;
 }
 
 export function renderPaperIcon({
@@ -28,6 +31,18 @@ export function renderPaperIcon({
   size: number;
   color?: string;
 }) {
-  if (!isIconName(name)) throw new Error(`name must be a Material Design icon, received "${name}"`);
-  return <MaterialCommunityIcons name={name} size={size} color={color} aria-hidden />;
+  if (!isIconName(name))
+    throw new Error(`name must be a key of icon-glyphs.json, received "${name}"`);
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      selectable={false}
+      style={[styles.glyph, { color, fontSize: size }]}
+    >
+      {String.fromCodePoint(codePointsByName[name])}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({ glyph: { fontFamily: fontFamilies.icons } });

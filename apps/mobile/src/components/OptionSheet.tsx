@@ -98,6 +98,8 @@ export function OptionSheet({ title, options, onDismiss }: OptionSheetProps) {
   }, []);
 
   function chooseOption(option: SheetOption) {
+    // The rows stay mounted while the sheet closes.
+    if (hasChosenRef.current) return;
     hasChosenRef.current = true;
     onDismiss();
     option.onPress();

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { useColors } from "@/hooks/use-colors";
 import { radii, TAB_BAR_HEIGHT } from "@/lib/theme/metrics";
 import { COMPACT_FONT_SCALE_LIMIT, fontFamilies } from "@/lib/theme/typography";
@@ -13,6 +13,9 @@ const TABS: { routeName: string; label: string; icon: IconName; selectedIcon: Ic
   { routeName: "wishlist", label: "Wishlist", icon: "bookmark-outline", selectedIcon: "bookmark" },
   { routeName: "settings", label: "Settings", icon: "cog-outline", selectedIcon: "cog" },
 ];
+
+/** iOS has no trait for "tab", so VoiceOver would not announce a control. */
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const colors = useColors();
@@ -43,7 +46,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         return (
           <Touchable
             key={routeName}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={label}
             aria-selected={isSelected}
             onPress={() => pressTab(routeName)}

@@ -2,7 +2,6 @@ import { Fraunces_600SemiBold } from "@expo-google-fonts/fraunces/600SemiBold";
 import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
 import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium";
 import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
-import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { useFonts } from "expo-font";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { useEffect } from "react";
@@ -14,7 +13,7 @@ export function useAppFonts(): boolean {
     Inter_400Regular,
     Inter_500Medium,
     Inter_600SemiBold,
-    ...MaterialCommunityIcons.font,
+    DramvineIcons: require("../../assets/icons.ttf"),
   });
   const isReady = isLoaded || error !== null;
   useEffect(() => {

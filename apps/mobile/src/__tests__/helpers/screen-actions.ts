@@ -7,7 +7,7 @@ export async function advanceTime(durationMs = 0): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-async function pressByRole(role: "button" | "checkbox" | "radio" | "tab", name: string | RegExp) {
+async function pressByRole(role: "button" | "checkbox" | "radio", name: string | RegExp) {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime();
 }
@@ -20,8 +20,9 @@ export function chooseOption(name: string | RegExp): Promise<void> {
   return pressByRole("radio", name);
 }
 
+/** Jest runs as iOS, where a tab has the button role. */
 export function openTab(name: string): Promise<void> {
-  return pressByRole("tab", name);
+  return pressButton(name);
 }
 
 export function toggleCheckbox(name: string): Promise<void> {

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { AddButton } from "@/components/AddButton";
 import { AddBottleSheet } from "@/components/shelf/AddBottleSheet";
 import { EmptyShelf } from "@/components/shelf/EmptyShelf";
@@ -8,7 +8,8 @@ import { TabScreen } from "@/components/TabScreen";
 import { useEntries } from "@/contexts/collection-context";
 
 export default function ShelfScreen() {
-  const entries = useEntries();
+  // Deferred, so that sorting does not delay a save on the screen above this one.
+  const entries = useDeferredValue(useEntries());
   const [isAddSheetOpen, setAddSheetOpen] = useState(false);
   const openAddSheet = () => setAddSheetOpen(true);
   return (

@@ -12,7 +12,7 @@ import { deleteRecoveredPhotos } from "@/lib/photo-backup/recovery";
 import { addBottle } from "@/lib/store/bottle-actions";
 import { deleteWishlistItem } from "@/lib/store/wishlist-actions";
 
-export default function NewBottleScreen() {
+export default function AddBottleScreen() {
   const { prefillId } = useLocalSearchParams<{ prefillId?: string }>();
   const { getPrefill } = useBottlePrefill();
   const [prefill] = useState<BottlePrefill>(() => getPrefill(prefillId) ?? { source: "manual" });

@@ -1,12 +1,5 @@
-import { StyleSheet, View } from "react-native";
-import { useAnnouncement } from "@/hooks/use-announcement";
 import type { ArchiveTask } from "@/lib/archive/archive-error-message";
-import { spacing } from "@/lib/theme/metrics";
-import { AppButton } from "../AppButton";
-import { AppText } from "../AppText";
-import { IconTile } from "../IconTile";
-import { MessageState } from "../MessageState";
-import { ProgressBar } from "../ProgressBar";
+import { ProgressState } from "../ProgressState";
 
 const CONTENT_BY_TASK = {
   backup: {
@@ -32,31 +25,6 @@ interface ArchiveProgressProps {
   onStop: () => void;
 }
 
-export function ArchiveProgress({ task, percent, onStop }: ArchiveProgressProps) {
-  const { icon, title, message } = CONTENT_BY_TASK[task];
-  useAnnouncement(title);
-  return (
-    <MessageState illustration={<IconTile name={icon} isLarge />} title={title} message={message}>
-      <View
-        accessible
-        role="progressbar"
-        aria-label={title}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percent}
-        style={styles.progress}
-      >
-        <ProgressBar fraction={percent / 100} color="primary" />
-        <AppText variant="labelMedium" color="onSurfaceVariant" style={styles.percent}>
-          {percent}%
-        </AppText>
-      </View>
-      <AppButton mode="text" label="Stop" onPress={onStop} />
-    </MessageState>
-  );
+export function ArchiveProgress({ task, ...progressProps }: ArchiveProgressProps) {
+  return <ProgressState {...CONTENT_BY_TASK[task]} {...progressProps} />;
 }
-
-const styles = StyleSheet.create({
-  progress: { gap: spacing.sm },
-  percent: { textAlign: "center", fontVariant: ["tabular-nums"] },
-});

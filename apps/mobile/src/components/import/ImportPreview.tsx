@@ -40,14 +40,16 @@ export function ImportPreview({ sheet, source, onCancel }: PickedSheet & { onCan
   const collection = useCollection();
   const showToast = useShowToast();
   const [choices, setChoices] = useState<ImportChoices>({});
-  const { plan, isPlanning, progress } = useImportPlan(sheet, choices);
+  const { plan, isPlanning, percent } = useImportPlan(sheet, choices);
   const { status, runSave } = useSaveState(getImportErrorMessage);
-  const [saveProgress, setSaveProgress] = useState(0);
+  const [savePercent, setSavePercent] = useState(0);
 
   function importRecords(currentPlan: ImportPlan) {
     runSave(
       () =>
-        applyImport(collection, currentPlan, source, setSaveProgress).catch((error: unknown) => {
+        applyImport(collection, currentPlan, source, (fraction) =>
+          setSavePercent(Math.floor(fraction * 100)),
+        ).catch((error: unknown) => {
           // A new plan leaves out the rows that were stored before the failure.
           setChoices({ ...choices });
           throw error;
@@ -64,12 +66,25 @@ export function ImportPreview({ sheet, source, onCancel }: PickedSheet & { onCan
   if (status.name === "saving" || status.name === "saved") {
     return (
       <>
-        <ProgressState message="Importing" fraction={saveProgress} />
+        <ProgressState
+          icon="tray-arrow-down"
+          title="Importing"
+          message="Keep Dramvine open until this is done."
+          percent={savePercent}
+        />
         <UnsavedChangesGuard hasUnsavedChanges={false} isSaving={status.name === "saving"} />
       </>
     );
   }
-  if (!plan && isPlanning) return <ProgressState message="Checking the rows" fraction={progress} />;
+  if (!plan && isPlanning)
+    return (
+      <ProgressState
+        icon="table-column"
+        title="Checking the rows"
+        message="Nothing is added yet."
+        percent={percent}
+      />
+    );
   if (!plan) {
     return (
       <MessageState

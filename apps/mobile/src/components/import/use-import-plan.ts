@@ -11,7 +11,7 @@ import { selectEntries } from "@/lib/store/selectors";
 export function useImportPlan(sheet: Sheet, choices: ImportChoices) {
   const collection = useCollection();
   const [result, setResult] = useState<{ plan: ImportPlan | undefined; choices: ImportChoices }>();
-  const [progress, setProgress] = useState(0);
+  const [percent, setPercent] = useState(0);
 
   useEffect(() => {
     let isCurrent = true;
@@ -26,7 +26,7 @@ export function useImportPlan(sheet: Sheet, choices: ImportChoices) {
       sheet,
       choices,
       context,
-      (fraction) => isCurrent && setProgress(Math.floor(fraction * 100) / 100),
+      (fraction) => isCurrent && setPercent(Math.floor(fraction * 100)),
     )
       .catch((error: unknown) => void logHandledError(error))
       .then((plan) => isCurrent && setResult({ plan, choices }));
@@ -35,5 +35,5 @@ export function useImportPlan(sheet: Sheet, choices: ImportChoices) {
     };
   }, [collection, sheet, choices]);
 
-  return { plan: result?.plan, isPlanning: result?.choices !== choices, progress };
+  return { plan: result?.plan, isPlanning: result?.choices !== choices, percent };
 }

@@ -15,7 +15,7 @@ import { ShelfSummaryCard } from "./ShelfSummaryCard";
 
 const GRID_CELL_WIDTH = 88;
 
-/** A card, or one shelf of the grid. Both views share one list, so the header keeps its state. */
+/** A card, or one shelf of the grid.  */
 type ShelfRow = BottleEntry | BottleEntry[];
 
 function toGridRows(entries: readonly BottleEntry[], columnCount: number): BottleEntry[][] {
@@ -54,6 +54,7 @@ export function ShelfList({ entries }: { entries: readonly BottleEntry[] }) {
 
   return (
     <CardList
+      key={shelfView}
       data={rows}
       keyExtractor={getRowKey}
       renderItem={renderRow}

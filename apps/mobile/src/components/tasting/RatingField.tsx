@@ -61,7 +61,8 @@ export function RatingField() {
         {/* The native sliders step by a percentage under a screen reader, so this view does the stepping. */}
         <View
           accessible
-          role="slider"
+          // iOS gives role="slider" no adjustable trait.
+          accessibilityRole="adjustable"
           aria-label="Rating"
           aria-valuemin={0}
           aria-valuemax={MAX_RATING / RATING_STEP}

@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 import { useEntries, useWishlist } from "@/contexts/collection-context";
 import { useSearch } from "@/hooks/use-search";
 import type { BottleEntry } from "@/lib/domain/bottle-entry";
@@ -28,7 +28,7 @@ export function useWishlistRows(query: string): {
   hasNoMatches: boolean;
 } {
   const wishlist = useWishlist();
-  const entries = useEntries();
+  const entries = useDeferredValue(useEntries());
   const sortedItems = useMemo(() => sortWishlist(wishlist), [wishlist]);
   const candidates = useMemo(() => [...sortedItems, ...entries], [sortedItems, entries]);
   const { items, matchKind, appliedQuery } = useSearch(candidates, query, getRecord);

@@ -3,6 +3,7 @@ export const fontFamilies = {
   regular: "Inter_400Regular",
   medium: "Inter_500Medium",
   semibold: "Inter_600SemiBold",
+  icons: "DramvineIcons",
 };
 
 /** The weight is part of each font file. Android would replace the font for any other fontWeight. */

@@ -8,7 +8,7 @@ import { goBack } from "@/lib/navigation";
 import { editBottle, type BottleDraft } from "@/lib/store/bottle-actions";
 import { selectEntry } from "@/lib/store/selectors";
 
-export default function EditBottleScreen() {
+export default function BottleEditorScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const collection = useCollection();
   const settings = useSettings();
