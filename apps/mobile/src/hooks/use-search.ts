@@ -3,7 +3,9 @@ import { findCloseMatches } from "@/lib/domain/close-matches";
 import { prepareSearch, searchItems, type SearchableRecord } from "@/lib/domain/search";
 import { useDebouncedValue } from "./use-debounced-value";
 
-const CLOSE_MATCH_DELAY_MS = 200;
+const TYPING_PAUSE_MS = 200;
+/** One screenful. With more, each keystroke would mount a whole window of new rows. */
+const TYPING_RESULT_COUNT = 8;
 /** Long enough for the first rows to be drawn. */
 const PREPARE_DELAY_MS = 300;
 
@@ -27,7 +29,7 @@ export function useSearch<Item>(
   }, [items, getRecord]);
 
   const appliedQuery = useDeferredValue(query);
-  const hasTypingPaused = useDebouncedValue(appliedQuery, CLOSE_MATCH_DELAY_MS) === appliedQuery;
+  const hasTypingPaused = useDebouncedValue(appliedQuery, TYPING_PAUSE_MS) === appliedQuery;
   const exactMatches = useMemo(
     () => searchItems(items, appliedQuery, getRecord),
     [items, appliedQuery, getRecord],
@@ -37,7 +39,12 @@ export function useSearch<Item>(
     () => (needsCloseMatches ? findCloseMatches(items, appliedQuery, getRecord) : undefined),
     [needsCloseMatches, items, appliedQuery, getRecord],
   );
-  if (exactMatches.length > 0) return { items: exactMatches, matchKind: "exact", appliedQuery };
+  if (exactMatches.length > 0) {
+    const shownMatches = hasTypingPaused
+      ? exactMatches
+      : exactMatches.slice(0, TYPING_RESULT_COUNT);
+    return { items: shownMatches, matchKind: "exact", appliedQuery };
+  }
   if (!closeMatches) return { items: exactMatches, matchKind: "pending", appliedQuery };
   return {
     items: closeMatches,

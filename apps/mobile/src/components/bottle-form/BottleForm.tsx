@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { useCollection, useSettings } from "@/contexts/collection-context";
 import { useSaveState } from "@/hooks/use-save-state";
 
@@ -48,6 +48,8 @@ export function BottleForm(props: BottleFormProps) {
   const collection = useCollection();
   const { proofUnit } = useSettings();
   const saveState = useSaveState();
+  // The lower fields mount after the screen has appeared.
+  const isComplete = useDeferredValue(true, false);
   const [duplicate, setDuplicate] = useState<Submission & { existing: BottleEntry }>();
 
   function saveSubmission({ draft, intent }: Submission, mergeTargetId?: string) {
@@ -107,17 +109,21 @@ export function BottleForm(props: BottleFormProps) {
             </form.AppField>
           }
         />
-        <PurchaseFields form={form} />
-        <form.AppField name="notes">
-          {(field) => (
-            <field.TextField
-              label="Notes"
-              multiline
-              placeholder="Where it came from, what it's for"
-            />
-          )}
-        </form.AppField>
-        <MoreDetailsFields form={form} />
+        {isComplete && (
+          <>
+            <PurchaseFields form={form} />
+            <form.AppField name="notes">
+              {(field) => (
+                <field.TextField
+                  label="Notes"
+                  multiline
+                  placeholder="Where it came from, what it's for"
+                />
+              )}
+            </form.AppField>
+            <MoreDetailsFields form={form} />
+          </>
+        )}
       </SuggestedValuesContext>
       {duplicate && (
         <DuplicateDialog
