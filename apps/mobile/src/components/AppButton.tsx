@@ -71,10 +71,10 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.sm,
-    paddingHorizontal: 20,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
   },
-  compact: { minHeight: TOUCH_TARGET, paddingHorizontal: spacing.md, gap: spacing.xs },
+  compact: { minHeight: TOUCH_TARGET, gap: spacing.xs },
   label: { flexShrink: 1, textAlign: "center" },
 });

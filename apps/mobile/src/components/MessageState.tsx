@@ -41,5 +41,5 @@ const styles = StyleSheet.create({
   state: { alignItems: "center", gap: spacing.md, padding: spacing.xl },
   title: { marginTop: spacing.md, textAlign: "center" },
   message: { maxWidth: 320, textAlign: "center" },
-  actions: { gap: spacing.sm, marginTop: spacing.sm, minWidth: 220, maxWidth: "100%" },
+  actions: { gap: spacing.sm, marginTop: spacing.sm, width: 260, maxWidth: "100%" },
 });

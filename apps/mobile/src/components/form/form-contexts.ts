@@ -2,8 +2,7 @@ import { createFormHookContexts } from "@tanstack/react-form";
 import { createContext } from "react";
 import type { View } from "react-native";
 
-export const { fieldContext, formContext, useFieldContext, useFormContext } =
-  createFormHookContexts();
+export const { fieldContext, formContext, useFieldContext } = createFormHookContexts();
 
 /** Lets the form scroll to a field. Called with null when the field unmounts. */
 export const RegisterFieldViewContext = createContext<

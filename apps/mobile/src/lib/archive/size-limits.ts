@@ -1,10 +1,10 @@
 /** Below the 4 GiB and 65,535 entries of a ZIP without ZIP64, with room for headers and records. */
-export const MAX_TOTAL_BYTES = 4_000_000_000;
-export const MAX_ENTRY_COUNT = 60_300;
+const MAX_TOTAL_BYTES = 4_000_000_000;
+const MAX_ENTRY_COUNT = 60_300;
 /** An entry is held in memory whole. */
 export const MAX_ENTRY_BYTES = 20_000_000;
 /** A restore holds every record in memory, as the collection does. */
-export const MAX_JSON_BYTES = 100_000_000;
+const MAX_JSON_BYTES = 100_000_000;
 
 /** Totals the expanded sizes. The writer and the reader share it, so that what is written can be read. */
 export class SizeCounter {

@@ -6,7 +6,7 @@ import { formatPrice } from "./money";
 import type { ProofUnit } from "./settings";
 import { capitalizeText, normalizeText } from "./text";
 
-export const getDuplicateKey = memoizeByReference((identity: Identity) =>
+const getDuplicateKey = memoizeByReference((identity: Identity) =>
   [normalizeText(identity.producer), normalizeText(identity.name ?? ""), identity.vintage].join(
     "\n",
   ),

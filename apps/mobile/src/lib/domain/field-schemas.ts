@@ -9,7 +9,7 @@ export const MIN_VINTAGE = 1800;
 export const MIN_SIZE_ML = 50;
 export const MAX_SIZE_ML = 18_000;
 export const MAX_PROOF = 200;
-export const MAX_AGE_YEARS = 100;
+const MAX_AGE_YEARS = 100;
 export const DEFAULT_SIZE_ML = 750;
 
 export const idSchema = z.guid().lowercase();

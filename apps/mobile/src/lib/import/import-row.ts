@@ -26,7 +26,7 @@ export class CellProblem {
 
 export const UNREADABLE = new CellProblem("couldn’t be read");
 
-export function cleanCellText(rawText: string, format: ImportFormat): string {
+function cleanCellText(rawText: string, format: ImportFormat): string {
   if (format.isVerbatim) return unescapeText(rawText);
   const text = rawText.trim().normalize("NFC").replace(/\r\n?/g, "\n");
   return BLANK_MARKER.test(text) || format.placeholders?.includes(text.toLowerCase()) ? "" : text;

@@ -3,7 +3,7 @@ import { createTimeSlicer } from "../time-slice";
 import { findLayout, type Layout } from "./find-layout";
 import { ImportRefusal } from "./import-types";
 
-export const MAX_ROW_COUNT = 50_000;
+const MAX_ROW_COUNT = 50_000;
 const CHUNK_CHARACTER_COUNT = 250_000;
 
 export interface SheetRow {

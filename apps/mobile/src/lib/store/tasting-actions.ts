@@ -5,7 +5,7 @@ import { changeBottleFields, createEntry, getTimestamp } from "./bottle-actions"
 import type { Collection } from "./collection";
 import { updateEntry, writeEntry, type EntryChange } from "./entry-writes";
 
-export function createTasting(id: string, bottleId: string, input: TastingInput): Tasting {
+function createTasting(id: string, bottleId: string, input: TastingInput): Tasting {
   const createdAt = getTimestamp();
   return { ...input, id, bottleId, createdAt, updatedAt: createdAt };
 }

@@ -6,7 +6,7 @@ import { compareCurrencies, sumAmounts } from "../money";
 import { capitalizeText } from "../text";
 import { filterOnHand, sortByValue, type InsightGroup } from "./insight-group";
 
-export function sumQuantities(entries: readonly BottleEntry[]): number {
+function sumQuantities(entries: readonly BottleEntry[]): number {
   return entries.reduce((count, { bottle }) => count + bottle.quantity, 0);
 }
 
