@@ -22,6 +22,11 @@
         margin: 0 auto;
       }
     </style>
+    <script>
+      // With console.timeStamp, React's development build diffs every changed prop for the browser's
+      // Performance panel, which takes seconds for a list of 10,000 bottles.
+      console.timeStamp = undefined;
+    </script>
   </head>
   <body>
     <div id="root"></div>
