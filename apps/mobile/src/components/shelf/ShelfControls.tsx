@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useColors } from "@/hooks/use-colors";
 import type { ShelfQuery } from "@/hooks/use-shelf-query";
 import type { ShelfSort } from "@/lib/domain/shelf-sort";
@@ -12,6 +12,9 @@ import { OptionSheet } from "../OptionSheet";
 import { SearchField } from "../SearchField";
 import { LocationButton } from "./LocationButton";
 
+/** The narrowest screen, at the default font size, on which the full placeholder fits. */
+const FULL_PLACEHOLDER_WIDTH = 390;
+
 const SORT_OPTIONS: { value: ShelfSort; label: string; description: string }[] = [
   { value: "recent", label: "Recently added", description: "Newest first" },
   { value: "producer", label: "Producer", description: "A to Z" },
@@ -22,6 +25,7 @@ const SORT_OPTIONS: { value: ShelfSort; label: string; description: string }[] =
 
 export function ShelfControls({ query }: { query: ShelfQuery }) {
   const colors = useColors();
+  const { width, fontScale } = useWindowDimensions();
   const { filter, setFilter } = query;
   const [isSortSheetOpen, setSortSheetOpen] = useState(false);
   return (
@@ -30,7 +34,9 @@ export function ShelfControls({ query }: { query: ShelfQuery }) {
         <View style={styles.search}>
           <SearchField
             label="Search your shelf"
-            placeholder="Producer, name or region"
+            placeholder={
+              width / fontScale >= FULL_PLACEHOLDER_WIDTH ? "Producer, name or region" : "Search"
+            }
             value={query.searchText}
             onChange={query.setSearchText}
           />
