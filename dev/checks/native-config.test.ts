@@ -139,6 +139,8 @@ describe("permissions", () => {
     const usageKeys = Object.keys(infoPlist).filter((key) => key.endsWith("UsageDescription"));
     assert.deepEqual(usageKeys.sort(), [
       "NSCameraUsageDescription",
+      // For "Save Image" in the share sheet.
+      "NSPhotoLibraryAddUsageDescription",
       "NSPhotoLibraryUsageDescription",
     ]);
   });
