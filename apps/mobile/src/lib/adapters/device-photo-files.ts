@@ -17,7 +17,7 @@ function writeCacheFile(bytes: Uint8Array): File {
   return file;
 }
 
-async function deleteIfPresent(file: File): Promise<void> {
+function deleteIfPresent(file: File): void {
   if (file.exists) file.delete();
 }
 
@@ -34,7 +34,7 @@ export const devicePhotoFiles: PhotoFileStore = {
   writeTemporaryFile: async (bytes) => writeCacheFile(bytes).uri,
   hasFile: async (localUri) => getFile(localUri).exists,
   openFile: async (localUri) => getFile(localUri),
-  deleteFile: (localUri) => deleteIfPresent(getFile(localUri)),
-  deleteTemporaryFile: (uri) => deleteIfPresent(new File(uri)),
+  deleteFile: async (localUri) => deleteIfPresent(getFile(localUri)),
+  deleteTemporaryFile: async (uri) => deleteIfPresent(new File(uri)),
   resolveUri: (localUri) => getFile(localUri).uri,
 };
