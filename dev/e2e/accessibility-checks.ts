@@ -27,7 +27,8 @@ export function listControlViolations(page: Page): Promise<string[]> {
     .evaluateAll(
       (controls, minSize) =>
         controls
-          .filter((control) => !control.closest("[aria-hidden=true]"))
+          // A virtualized list can unmount a row between the query and this measurement.
+          .filter((control) => control.isConnected && !control.closest("[aria-hidden=true]"))
           .flatMap((control) => {
             const name = control.getAttribute("aria-label") || control.textContent?.trim();
             const { width, height } = control.getBoundingClientRect();
